@@ -1,0 +1,44 @@
+import { Mutex } from 'es-toolkit';
+import type { Database, SqlStatement, SqlValue } from '../services/database';
+import type { Table } from './table';
+
+export interface Connection {
+  /** `clauses` is the SQL that follows `SELECT * FROM table`. */
+  selectRecords<T>(
+    table: Table<T>,
+    clauses?: string,
+    parameters?: SqlValue[],
+  ): Promise<T[]>;
+  /** Applies all of the statements or none. */
+  commitStatements(statements: readonly SqlStatement[]): Promise<void>;
+}
+
+/** Runs calls one at a time in call order, so that a read never sees half a transaction. */
+export function createConnection(database: Database): Connection {
+  const mutex = new Mutex();
+
+  async function runExclusively<T>(operation: () => Promise<T>): Promise<T> {
+    await mutex.acquire();
+    try {
+      return await operation();
+    } finally {
+      mutex.release();
+    }
+  }
+
+  return {
+    async selectRecords(table, clauses = '', parameters = []) {
+      const sql = `SELECT * FROM ${table.name} ${clauses}`;
+      const rows = await runExclusively(() =>
+        database.execute({ sql, parameters }),
+      );
+      return rows.map(table.parseRow);
+    },
+
+    async commitStatements(statements) {
+      if (statements.length > 0) {
+        await runExclusively(() => database.executeTransaction(statements));
+      }
+    },
+  };
+}

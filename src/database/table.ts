@@ -1,0 +1,79 @@
+import { chunk, mapValues } from 'es-toolkit';
+import type { SqlRow, SqlStatement, SqlValue } from '../services/database';
+
+/** Keeps a multi-row INSERT below SQLite's limit of 32,766 parameters. */
+const MAX_ROWS_PER_INSERT = 500;
+
+type ColumnType = 'scalar' | 'boolean' | 'json';
+
+/** Converts one table's records to parameterized statements, and its rows to records. */
+export interface Table<T> {
+  name: string;
+  parseRow(row: SqlRow): T;
+  /** Inserts the records, and overwrites those whose `id` exists. */
+  buildUpserts(records: readonly T[]): SqlStatement[];
+  buildUpdate(id: string, changes: Partial<T>): SqlStatement;
+  buildDelete(column: keyof T & string, value: string): SqlStatement;
+}
+
+export function defineTable<T extends { id: string }>(
+  name: string,
+  columnTypes: Record<keyof T, ColumnType>,
+): Table<T> {
+  type Column = keyof T & string;
+  const columns = Object.keys(columnTypes) as Column[];
+  const rowPlaceholder = `(${columns.map(() => '?').join(', ')})`;
+  const overwrites = columns.map(column => `${column} = excluded.${column}`);
+
+  const serializeColumns = (record: Partial<T>, selectedColumns: Column[]) =>
+    selectedColumns.map(column =>
+      serializeValue(record[column], columnTypes[column]),
+    );
+
+  return {
+    name,
+
+    parseRow: row =>
+      mapValues(columnTypes, (type, column) =>
+        parseValue(row[column as Column], type),
+      ) as T,
+
+    buildUpserts: records =>
+      chunk(records, MAX_ROWS_PER_INSERT).map(batch => ({
+        sql: `INSERT INTO ${name} (${columns.join(', ')})
+          VALUES ${batch.map(() => rowPlaceholder).join(', ')}
+          ON CONFLICT (id) DO UPDATE SET ${overwrites.join(', ')}`,
+        parameters: batch.flatMap(record => serializeColumns(record, columns)),
+      })),
+
+    buildUpdate(id, changes) {
+      const changedColumns = columns.filter(
+        column => changes[column] !== undefined,
+      );
+      const assignments = changedColumns.map(column => `${column} = ?`);
+      return {
+        sql: `UPDATE ${name} SET ${assignments.join(', ')} WHERE id = ?`,
+        parameters: [...serializeColumns(changes, changedColumns), id],
+      };
+    },
+
+    buildDelete: (column, value) => ({
+      sql: `DELETE FROM ${name} WHERE ${column} = ?`,
+      parameters: [value],
+    }),
+  };
+}
+
+function serializeValue(value: unknown, type: ColumnType): SqlValue {
+  if (value === null || type === 'scalar') {
+    return value as SqlValue;
+  }
+  return type === 'boolean' ? Number(value) : JSON.stringify(value);
+}
+
+function parseValue(value: SqlValue, type: ColumnType): unknown {
+  if (value === null || type === 'scalar') {
+    return value;
+  }
+  return type === 'boolean' ? value === 1 : JSON.parse(String(value));
+}

@@ -1,0 +1,15 @@
+import type { SplittableKind } from './tracks';
+
+export type DetailModelStatus = 'absent' | 'downloading' | 'ready' | 'failed';
+
+export interface DetailModel {
+  id: string;
+  /** The parent tracks that the model splits. */
+  targets: SplittableKind[];
+  version: string;
+  sizeBytes: number;
+  sha256: string;
+  /** Relative to the documents directory. Set while `status` is `ready`. */
+  localPath: string | null;
+  status: DetailModelStatus;
+}

@@ -1,0 +1,5 @@
+import uuid from 'react-native-uuid';
+
+export function createId(): string {
+  return uuid.v4();
+}

@@ -1,0 +1,29 @@
+import { clampSpeed } from './speed';
+
+/** Moves a loop's speed from `startSpeed` to `targetSpeed` as it repeats. */
+export interface SpeedTrainer {
+  startSpeed: number;
+  targetSpeed: number;
+  speedStep: number;
+  repeatsPerStep: number;
+}
+
+export const DEFAULT_SPEED_TRAINER: SpeedTrainer = {
+  startSpeed: 0.6,
+  targetSpeed: 1,
+  speedStep: 0.05,
+  repeatsPerStep: 2,
+};
+
+/** Returns the speed of the repeat that follows `completedRepeatCount` repeats. */
+export function getTrainerSpeed(
+  { startSpeed, targetSpeed, speedStep, repeatsPerStep }: SpeedTrainer,
+  completedRepeatCount: number,
+): number {
+  const change = Math.floor(completedRepeatCount / repeatsPerStep) * speedStep;
+  return clampSpeed(
+    targetSpeed >= startSpeed
+      ? Math.min(startSpeed + change, targetSpeed)
+      : Math.max(startSpeed - change, targetSpeed),
+  );
+}
