@@ -1,0 +1,10 @@
+import { ActivityIndicator, type ActivityIndicatorProps } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+type SpinnerProps = Pick<ActivityIndicatorProps, 'size'> & {
+  'aria-label': string;
+};
+
+export function Spinner(props: SpinnerProps) {
+  return <ActivityIndicator color={useTheme().colors.accent} {...props} />;
+}
