@@ -9,6 +9,8 @@ export interface Connection {
     clauses?: string,
     parameters?: SqlValue[],
   ): Promise<T[]>;
+  /** Returns a text column's non-null values, without the cost of parsing whole rows. */
+  selectColumn<T>(table: Table<T>, column: keyof T & string): Promise<string[]>;
   /** Applies all of the statements or none. */
   commitStatements(statements: readonly SqlStatement[]): Promise<void>;
 }
@@ -33,6 +35,12 @@ export function createConnection(database: Database): Connection {
         database.execute({ sql, parameters }),
       );
       return rows.map(table.parseRow);
+    },
+
+    async selectColumn(table, column) {
+      const sql = `SELECT ${column} FROM ${table.name} WHERE ${column} IS NOT NULL`;
+      const rows = await runExclusively(() => database.execute({ sql }));
+      return rows.map(row => String(row[column]));
     },
 
     async commitStatements(statements) {

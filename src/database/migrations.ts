@@ -111,6 +111,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE INDEX chordEventsByProject ON chordEvents (projectId, beatIndex)',
     'CREATE INDEX chordCorrectionsByProject ON chordCorrections (projectId)',
     'CREATE INDEX historyEntriesByProject ON historyEntries (projectId)',
+    'CREATE INDEX exportJobsByProject ON exportJobs (projectId)',
   ],
 ];
 

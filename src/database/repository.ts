@@ -38,7 +38,11 @@ export async function openRepository(database: Database): Promise<Repository> {
   return createRepository(createConnection(database));
 }
 
-function createRepository({ selectRecords, commitStatements }: Connection) {
+function createRepository({
+  selectRecords,
+  selectColumn,
+  commitStatements,
+}: Connection) {
   const selectByProject = <T>(
     table: Table<T>,
     projectId: string,
@@ -50,6 +54,11 @@ function createRepository({ selectRecords, commitStatements }: Connection) {
 
   return {
     listProjects: () => selectRecords(projectTable, 'ORDER BY createdAt DESC'),
+
+    listProjectIds: () => selectColumn(projectTable, 'id'),
+
+    listSeparatingProjects: () =>
+      selectRecords(projectTable, "WHERE state = 'separating'"),
 
     async getProject(projectId: string): Promise<Project> {
       const [project] = await selectRecords(projectTable, 'WHERE id = ?', [
@@ -89,6 +98,9 @@ function createRepository({ selectRecords, commitStatements }: Connection) {
     /** Returns the tracks in insertion order, which is mixer order among siblings. */
     listTracks: (projectId: string) =>
       selectByProject(trackTable, projectId, 'rowid'),
+
+    /** Returns the `fileUri` of every project's tracks. */
+    listTrackFileUris: () => selectColumn(trackTable, 'fileUri'),
 
     /** Replaces the project's tracks and marks it separated. */
     saveSeparation: (projectId: string, tracks: readonly Track[]) =>
@@ -144,6 +156,13 @@ function createRepository({ selectRecords, commitStatements }: Connection) {
     saveDetailModels: (models: readonly DetailModel[]) =>
       commitStatements(detailModelTable.buildUpserts(models)),
 
+    /** Replaces the list of models. The rows of downloaded models stay as they are. */
+    replaceAvailableModels: (models: readonly DetailModel[]) =>
+      commitStatements([
+        { sql: `DELETE FROM ${detailModelTable.name} WHERE status <> 'ready'` },
+        ...detailModelTable.buildInserts(models),
+      ]),
+
     /** Returns the newest entries first. */
     listHistory: (maxRowCount: number) =>
       selectRecords(historyTable, 'ORDER BY rowid DESC LIMIT ?', [maxRowCount]),
@@ -156,6 +175,20 @@ function createRepository({ selectRecords, commitStatements }: Connection) {
 
     saveExportJob: (job: ExportJob) =>
       commitStatements(exportJobTable.buildUpserts([job])),
+
+    listExportJobs: (projectId: string) =>
+      selectByProject(exportJobTable, projectId, 'rowid'),
+
+    /** Records that no export is rendering and that no rendered file exists. */
+    resetExportJobs: () =>
+      commitStatements([
+        {
+          sql: `UPDATE ${exportJobTable.name} SET status = 'failed' WHERE status = 'rendering'`,
+        },
+        {
+          sql: `UPDATE ${exportJobTable.name} SET outputUri = NULL WHERE outputUri IS NOT NULL`,
+        },
+      ]),
   };
 }
 

@@ -12,6 +12,8 @@ export interface Table<T> {
   parseRow(row: SqlRow): T;
   /** Inserts the records, and overwrites those whose `id` exists. */
   buildUpserts(records: readonly T[]): SqlStatement[];
+  /** Inserts the records, and skips those whose `id` exists. */
+  buildInserts(records: readonly T[]): SqlStatement[];
   buildUpdate(id: string, changes: Partial<T>): SqlStatement;
   buildDelete(column: keyof T & string, value: string): SqlStatement;
 }
@@ -30,6 +32,14 @@ export function defineTable<T extends { id: string }>(
       serializeValue(record[column], columnTypes[column]),
     );
 
+  const buildBatches = (records: readonly T[], conflictAction: string) =>
+    chunk(records, MAX_ROWS_PER_INSERT).map(batch => ({
+      sql: `INSERT INTO ${name} (${columns.join(', ')})
+        VALUES ${batch.map(() => rowPlaceholder).join(', ')}
+        ON CONFLICT (id) ${conflictAction}`,
+      parameters: batch.flatMap(record => serializeColumns(record, columns)),
+    }));
+
   return {
     name,
 
@@ -39,20 +49,19 @@ export function defineTable<T extends { id: string }>(
       ) as T,
 
     buildUpserts: records =>
-      chunk(records, MAX_ROWS_PER_INSERT).map(batch => ({
-        sql: `INSERT INTO ${name} (${columns.join(', ')})
-          VALUES ${batch.map(() => rowPlaceholder).join(', ')}
-          ON CONFLICT (id) DO UPDATE SET ${overwrites.join(', ')}`,
-        parameters: batch.flatMap(record => serializeColumns(record, columns)),
-      })),
+      buildBatches(records, `DO UPDATE SET ${overwrites.join(', ')}`),
+
+    buildInserts: records => buildBatches(records, 'DO NOTHING'),
 
     buildUpdate(id, changes) {
       const changedColumns = columns.filter(
         column => changes[column] !== undefined,
       );
-      const assignments = changedColumns.map(column => `${column} = ?`);
+      // SET needs an assignment even when `changes` is empty.
+      const assignments =
+        changedColumns.map(column => `${column} = ?`).join(', ') || 'id = id';
       return {
-        sql: `UPDATE ${name} SET ${assignments.join(', ')} WHERE id = ?`,
+        sql: `UPDATE ${name} SET ${assignments} WHERE id = ?`,
         parameters: [...serializeColumns(changes, changedColumns), id],
       };
     },

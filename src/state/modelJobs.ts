@@ -1,0 +1,97 @@
+import { noop, pick } from 'es-toolkit';
+import type { StoreApi } from 'zustand';
+import { isSplittableKind, type Track } from '../domain/tracks';
+import { analyzeChords } from '../jobs/analyzeChords';
+import type { JobContext } from '../jobs/job';
+import { separateTracks } from '../jobs/separateTracks';
+import { runInSeparatingState } from '../jobs/separationState';
+import { splitTrack } from '../jobs/splitTrack';
+import type { AutosaveState } from './autosaveStore';
+import type { RunnerControl } from './jobRunner';
+import type { LibraryState } from './libraryStore';
+import { findModel, type ModelState } from './modelStore';
+import type { OpenProjectState } from './projectStore';
+
+export interface ModelJobStores {
+  library: StoreApi<LibraryState>;
+  project: StoreApi<OpenProjectState>;
+  autosave: StoreApi<AutosaveState>;
+  models: StoreApi<ModelState>;
+}
+
+/** The jobs that run a model. Each waits in the queue, and mirrors what it stores in the stores. */
+export function createModelJobs(
+  context: JobContext,
+  { library, project, autosave, models }: ModelJobStores,
+) {
+  const { applyProjectChanges } = library.getState();
+  const { flushEdits } = autosave.getState();
+
+  // A failed read must not fail a job that has committed. Opening the project reads again.
+  const reloadResults = (projectId: string) =>
+    project.getState().reloadResults(projectId).catch(noop);
+
+  return {
+    runSeparation: (projectId: string, control: RunnerControl) =>
+      runInSeparatingState(
+        context.repository,
+        projectId,
+        applyProjectChanges,
+        async () => {
+          await control.waitForQueue();
+          await separateTracks(context, projectId, {
+            signal: control.signal,
+            onProgress(progress, trackLevels) {
+              control.onProgress(progress, trackLevels);
+              applyProjectChanges(projectId, { progress });
+            },
+            beforeCommit: flushEdits,
+            afterCommit: () => reloadResults(projectId),
+          });
+        },
+      ),
+
+    async runDetailSplit(parent: Track, control: RunnerControl): Promise<void> {
+      await control.waitForQueue();
+      const model = isSplittableKind(parent.kind)
+        ? findModel(models.getState(), parent.kind)
+        : undefined;
+      try {
+        await splitTrack(context, parent, model, {
+          ...control,
+          beforeCommit: flushEdits,
+          async afterCommit() {
+            await reloadResults(parent.projectId);
+            if (project.getState().projectId === parent.projectId) {
+              project.setState(({ tracks }) => ({
+                tracks: tracks.map(track =>
+                  track.id === parent.id
+                    ? { ...track, showDetail: true }
+                    : track,
+                ),
+              }));
+            }
+          },
+        });
+      } catch (error) {
+        // The split deletes a model whose file is damaged.
+        await models.getState().reloadModels();
+        throw error;
+      }
+    },
+
+    async runAnalysis(
+      projectId: string,
+      control: RunnerControl,
+    ): Promise<void> {
+      await control.waitForQueue();
+      await analyzeChords(context, projectId, control);
+      const stored = await context.repository.getProject(projectId);
+      await reloadResults(projectId);
+      applyProjectChanges(
+        projectId,
+        pick(stored, ['originalKey', 'analyzedAt']),
+      );
+    },
+  };
+}

@@ -1,0 +1,171 @@
+import { omit } from 'es-toolkit';
+import { createStore } from 'zustand';
+import type { DetailModel } from '../domain/detailModel';
+import {
+  CancellationError,
+  toUserError,
+  type UserError,
+} from '../domain/errors';
+import type { SplittableKind } from '../domain/tracks';
+import { deleteModelFile, refreshManifest } from '../jobs/detailModels';
+import { downloadModel } from '../jobs/downloadModel';
+import { detectFullDisk } from '../jobs/freeSpace';
+import type { JobContext } from '../jobs/job';
+
+export interface Download {
+  progress: number;
+  /** Null while the download is in progress. */
+  error: UserError | null;
+}
+
+/** The detail models. Only `deleteModel` rejects. */
+export interface ModelState {
+  /** The cached manifest and the downloaded models, available offline. */
+  models: DetailModel[];
+  manifestStatus: 'idle' | 'checking' | 'ready' | 'failed';
+  manifestError: UserError | null;
+  /** By model ID. A finished or cancelled download has no entry. */
+  downloads: Record<string, Download>;
+  refreshManifest(): Promise<void>;
+  /** Resolves to whether it succeeded, and to false if the model is already downloading. */
+  downloadModel(modelId: string): Promise<boolean>;
+  cancelDownload(modelId: string): void;
+  /** The tracks that the model made stay. Rejects with UserError. */
+  deleteModel(modelId: string): Promise<void>;
+  /** Loads the rows that a job has changed. */
+  reloadModels(): Promise<void>;
+}
+
+/** Resolves once the cached manifest is loaded. It makes no network request. */
+export async function loadModelStore(context: JobContext) {
+  const { services, repository } = context;
+  const controllers = new Map<string, AbortController>();
+  let storedModels = await repository.listDetailModels();
+
+  async function readStoredModels() {
+    storedModels = await repository
+      .listDetailModels()
+      .catch(() => storedModels);
+  }
+
+  const getModels = (): DetailModel[] =>
+    storedModels.map(model =>
+      controllers.has(model.id) ? { ...model, status: 'downloading' } : model,
+    );
+
+  return createStore<ModelState>((set, get) => {
+    function setDownload(modelId: string, download: Download | null) {
+      const { downloads } = get();
+      set({
+        models: getModels(),
+        downloads: download
+          ? { ...downloads, [modelId]: download }
+          : omit(downloads, [modelId]),
+      });
+    }
+
+    async function endDownload(modelId: string, error: UserError | null) {
+      await readStoredModels();
+      controllers.delete(modelId);
+      setDownload(modelId, error && { progress: 0, error });
+    }
+
+    return {
+      models: storedModels,
+      manifestStatus: 'idle',
+      manifestError: null,
+      downloads: {},
+
+      async refreshManifest() {
+        if (get().manifestStatus === 'checking') {
+          return;
+        }
+        set({ manifestStatus: 'checking', manifestError: null });
+        try {
+          await detectFullDisk(services.fileSystem, () =>
+            refreshManifest(context),
+          );
+          await readStoredModels();
+          set({ manifestStatus: 'ready', models: getModels() });
+        } catch (error) {
+          set({
+            manifestStatus: 'failed',
+            manifestError: toUserError(
+              error,
+              'The list of models couldn’t be loaded',
+              'Try again later.',
+            ),
+          });
+        }
+      },
+
+      async downloadModel(modelId) {
+        if (controllers.has(modelId)) {
+          return false;
+        }
+        const controller = new AbortController();
+        const onProgress = (progress: number) =>
+          setDownload(modelId, { progress, error: null });
+        controllers.set(modelId, controller);
+        onProgress(0);
+
+        try {
+          await downloadModel(context, modelId, {
+            signal: controller.signal,
+            onProgress,
+          });
+          set({ manifestStatus: 'ready', manifestError: null });
+          await endDownload(modelId, null);
+          return true;
+        } catch (error) {
+          await endDownload(
+            modelId,
+            error instanceof CancellationError
+              ? null
+              : toUserError(error, 'Download failed', 'Try again.'),
+          );
+          return false;
+        }
+      },
+
+      cancelDownload: modelId => controllers.get(modelId)?.abort(),
+
+      async deleteModel(modelId) {
+        const model = get().models.find(({ id }) => id === modelId);
+        if (model?.status !== 'ready') {
+          return;
+        }
+        try {
+          await deleteModelFile(context, model);
+        } catch (error) {
+          throw toUserError(
+            error,
+            'The model couldn’t be deleted',
+            'Try again.',
+          );
+        }
+        await get().reloadModels();
+      },
+
+      async reloadModels() {
+        await readStoredModels();
+        set({ models: getModels() });
+      },
+    };
+  });
+}
+
+/** Returns the model that splits `kind`. A downloaded one is preferred to a newer one. */
+export function findModel(
+  state: Pick<ModelState, 'models'>,
+  kind: SplittableKind,
+): DetailModel | undefined {
+  const candidates = state.models.filter(({ targets }) =>
+    targets.includes(kind),
+  );
+  return (
+    candidates.find(({ status }) => status === 'ready') ??
+    candidates.find(({ status }) => status === 'downloading') ??
+    candidates[candidates.length - 1]
+  );
+}
