@@ -1,0 +1,68 @@
+import type { Analysis } from '../../domain/chords';
+import { averageFrames, type Activations } from './activations';
+import { decodeChords } from './decodeChords';
+import { detectKey } from './detectKey';
+import { createSlicedLoopRunner, type LoopRunner } from './slicedLoop';
+import { trackBars } from './trackBars';
+import { trackBeats } from './trackBeats';
+import { createChord, getKeyName, NO_CHORD_INDEX } from './vocabulary';
+
+const AUDIBLE_BEAT_PROBABILITY = 0.2;
+/** Audio with chords on a smaller fraction of its beats has no key. */
+const MINIMUM_CHORD_FRACTION = 0.1;
+
+/** Decodes the model's outputs. Throws CancellationError if `signal` aborts meanwhile. */
+export async function decodeActivations(
+  activations: Activations,
+  signal: AbortSignal,
+): Promise<Analysis> {
+  const runLoop = createSlicedLoopRunner(signal);
+  const ranges = await findBeatRanges(activations, runLoop);
+  const beatTimes = ranges.map(range => range.startSeconds);
+  const positions = await trackBars(activations.downbeat, beatTimes, runLoop);
+  const spans = ranges.map((range, index) => ({
+    ...range,
+    beatInBar: positions[index],
+  }));
+  const chords = await decodeChords(activations, spans, runLoop);
+
+  const chordCount = chords.filter(
+    ({ chordIndex }) => chordIndex !== NO_CHORD_INDEX,
+  ).length;
+  const hasKey = chordCount > MINIMUM_CHORD_FRACTION * chords.length;
+  const key = hasKey ? getKeyName(await detectKey(activations, runLoop)) : null;
+
+  const beats: Analysis['beats'] = [];
+  await runLoop(spans.length, index => {
+    beats.push({
+      timeMs: Math.round(1000 * beatTimes[index]),
+      beatInBar: positions[index],
+      ...createChord(chords[index]),
+    });
+  });
+  return { key, beats };
+}
+
+/** Returns the beats' time ranges, without those in leading and trailing silence. */
+async function findBeatRanges(
+  { beat, chord }: Activations,
+  runLoop: LoopRunner,
+) {
+  const times = chord.frameCount > 0 ? await trackBeats(beat, runLoop) : [];
+  const ranges = times.map((startSeconds, index) => ({
+    startSeconds,
+    endSeconds: times[index + 1] ?? beat.frameCount / beat.frameRate,
+  }));
+
+  const isAudible: boolean[] = [];
+  await runLoop(ranges.length, index => {
+    const { startSeconds, endSeconds } = ranges[index];
+    const beatProbability =
+      beat.values[Math.round(startSeconds * beat.frameRate)];
+    isAudible.push(
+      beatProbability >= AUDIBLE_BEAT_PROBABILITY ||
+        averageFrames(chord, startSeconds, endSeconds)[NO_CHORD_INDEX] < 0.5,
+    );
+  });
+  return ranges.slice(isAudible.indexOf(true), isAudible.lastIndexOf(true) + 1);
+}

@@ -1,0 +1,100 @@
+import {
+  averageFrames,
+  findMaximumIndex,
+  type Activation,
+  type Activations,
+} from './activations';
+import type { LoopRunner } from './slicedLoop';
+import { traceBestPath } from './traceBestPath';
+import {
+  NO_CHORD_INDEX,
+  PITCH_CLASS_COUNT,
+  type ChordClasses,
+} from './vocabulary';
+
+const PROBABILITY_FLOOR = 0.01;
+/** The cost of a change of chord or bass on each beat of the bar. */
+const CHANGE_COSTS = [0.3, 1.2, 0.8, 1.2];
+/** A slash bass must be this many times more probable than the chord's root. */
+const ROOT_POSITION_ODDS = 3;
+
+export interface BeatSpan {
+  startSeconds: number;
+  endSeconds: number;
+  beatInBar: number;
+}
+
+/** Returns the chord that dominates each span, smoothed against brief changes. */
+export async function decodeChords(
+  { chord, bass }: Activations,
+  spans: readonly BeatSpan[],
+  runLoop: LoopRunner,
+): Promise<ChordClasses[]> {
+  const averageSpan = (activation: Activation, index: number) =>
+    averageFrames(
+      activation,
+      spans[index].startSeconds,
+      spans[index].endSeconds,
+    );
+
+  const chordPath = await smoothClasses(
+    spans,
+    chord.classCount,
+    runLoop,
+    index => averageSpan(chord, index),
+  );
+  const bassPath = await smoothClasses(
+    spans,
+    PITCH_CLASS_COUNT,
+    runLoop,
+    index => getBassIntervalWeights(averageSpan(bass, index), chordPath[index]),
+  );
+
+  return chordPath.map((chordIndex, index) => {
+    const isSlashChord = chordIndex !== NO_CHORD_INDEX && bassPath[index] !== 0;
+    const bassIndex = (chordIndex + bassPath[index]) % PITCH_CLASS_COUNT;
+    return { chordIndex, bassIndex: isSlashChord ? bassIndex : null };
+  });
+}
+
+/** Reindexes bass probabilities by semitones above the chord's root, favouring the root. */
+function getBassIntervalWeights(
+  probabilities: Float32Array,
+  chordIndex: number,
+): Float32Array {
+  const weights = new Float32Array(PITCH_CLASS_COUNT).map(
+    (_, interval) => probabilities[(chordIndex + interval) % PITCH_CLASS_COUNT],
+  );
+  const noBassProbability = probabilities[PITCH_CLASS_COUNT];
+  weights[0] = ROOT_POSITION_ODDS * weights[0] + noBassProbability;
+  return weights;
+}
+
+/** Returns the Viterbi path when every change of class on a given beat costs the same. */
+async function smoothClasses(
+  spans: readonly BeatSpan[],
+  classCount: number,
+  runLoop: LoopRunner,
+  getWeights: (spanIndex: number) => Float32Array,
+): Promise<number[]> {
+  const scores = new Float64Array(classCount);
+  const backpointers = new Uint8Array(spans.length * classCount);
+
+  await runLoop(spans.length, spanIndex => {
+    const weights = getWeights(spanIndex);
+    const bestIndex = findMaximumIndex(scores);
+    const changeScore =
+      scores[bestIndex] - CHANGE_COSTS[spans[spanIndex].beatInBar - 1];
+    for (let index = 0; index < classCount; index++) {
+      const isChange = changeScore > scores[index];
+      backpointers[spanIndex * classCount + index] = isChange
+        ? bestIndex
+        : index;
+      scores[index] =
+        (isChange ? changeScore : scores[index]) +
+        Math.log(weights[index] + PROBABILITY_FLOOR);
+    }
+  });
+
+  return traceBestPath(scores, backpointers);
+}
