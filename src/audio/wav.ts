@@ -12,10 +12,13 @@ export class WavFileError extends Error {
   name = 'WavFileError';
 }
 
-export interface WavReader {
-  frameCount: number;
+export interface FrameReader {
   /** Returns interleaved samples. Frames outside the file are silence. */
   readFrames(startFrame: number, frameCount: number): Promise<Int16Array>;
+}
+
+export interface WavReader extends FrameReader {
+  frameCount: number;
 }
 
 export interface WavWriter {

@@ -1,0 +1,25 @@
+import { renderBlock, type Mix, type MixerState } from '../mixer/mixer';
+import { SAMPLE_RATE, type FrameRange, type StereoSamples } from '../pcm';
+
+/** Without a JIT, 13 tracks of this length take about 20 ms to mix. */
+export const EXPORT_BLOCK_FRAME_COUNT = SAMPLE_RATE / 4;
+
+/** Mixes `range` block by block. Each block reads from disk, which yields the JS thread. */
+export async function mixRange(
+  mix: Mix,
+  range: FrameRange,
+  onBlock: (samples: StereoSamples, startFrame: number) => Promise<void> | void,
+): Promise<void> {
+  let previous: MixerState | undefined;
+  let { startFrame } = range;
+  while (startFrame < range.endFrame) {
+    const frameCount = Math.min(
+      EXPORT_BLOCK_FRAME_COUNT,
+      range.endFrame - startFrame,
+    );
+    const block = await renderBlock({ mix, startFrame, frameCount }, previous);
+    await onBlock(block.samples, startFrame);
+    previous = block.state;
+    startFrame += frameCount;
+  }
+}

@@ -1,0 +1,39 @@
+import { getEffectiveGain, getVisibleTracks } from '../domain/mix';
+import { TRACK_NAMES, type Track } from '../domain/tracks';
+import { UserError } from '../domain/errors';
+import { getMixtureUri } from './projectFiles';
+
+/** One audio file of a mix. */
+export interface MixInput {
+  /** Null for the unseparated song. */
+  track: Track | null;
+  uri: string;
+  gain: number;
+}
+
+/** Returns the visible tracks with their gains, or the unseparated song if there are none. */
+export function getMixInputs(
+  projectId: string,
+  tracks: readonly Track[],
+): MixInput[] {
+  const visibleTracks = getVisibleTracks(tracks);
+  if (visibleTracks.length === 0) {
+    return [{ track: null, uri: getMixtureUri(projectId), gain: 1 }];
+  }
+  return visibleTracks.map(track => ({
+    track,
+    uri: track.fileUri,
+    gain: getEffectiveGain(track, visibleTracks),
+  }));
+}
+
+export function createUnreadableInputError({ track }: MixInput): UserError {
+  const subject = track ? `The ${TRACK_NAMES[track.kind]} track` : 'This song';
+  const remedy = track?.parentTrackId
+    ? 'Run its detail split again'
+    : 'Import the song again';
+  return new UserError(
+    `${subject} can't be read`,
+    `Its audio file is missing or damaged. ${remedy} to restore it.`,
+  );
+}

@@ -1,0 +1,16 @@
+/** Three times the usual interval, to allow for a busy JS thread. */
+export const MAX_REPORT_INTERVAL_MS = 300;
+
+interface PlayheadReport {
+  positionMs: number;
+  rate: number;
+}
+
+/** Returns whether playback explains the step between two reports, without a seek or a wrap. */
+export function isPlayheadContinuous(
+  previous: PlayheadReport,
+  current: PlayheadReport,
+): boolean {
+  const stepMs = current.positionMs - previous.positionMs;
+  return stepMs >= 0 && stepMs <= MAX_REPORT_INTERVAL_MS * previous.rate;
+}
