@@ -1,6 +1,18 @@
-import { getBaseTracks, getChildTracks, type Track } from './tracks';
+import { clamp, round } from 'es-toolkit';
+import {
+  DEFAULT_TRACK_MIX,
+  getBaseTracks,
+  getChildTracks,
+  type Track,
+  type TrackChanges,
+} from './tracks';
 
 export const MAX_VOLUME = 1.5;
+
+/** A fader within this distance of 100% rests on 100%. */
+const DETENT_RADIUS = 0.04;
+
+type ChangesByTrackId = Record<string, TrackChanges>;
 
 /** Returns the tracks in the mix: each base track, or its children when `showDetail` is on. */
 export function getVisibleTracks(tracks: readonly Track[]): Track[] {
@@ -24,4 +36,60 @@ export function getEffectiveGain(
   visibleTracks: readonly Track[],
 ): number {
   return isTrackAudible(track, visibleTracks) ? track.volume : 0;
+}
+
+/** Returns the nearest whole percentage from 0 to MAX_VOLUME. */
+export function clampVolume(volume: number): number {
+  return clamp(round(volume, 2), 0, MAX_VOLUME);
+}
+
+/** Returns the volume of a fader that is dragged to `volume`. */
+export function applyDetent(volume: number): number {
+  return Math.abs(volume - 1) <= DETENT_RADIUS ? 1 : clampVolume(volume);
+}
+
+function containsLeadVocal({ kind }: Track): boolean {
+  return kind === 'vocals' || kind === 'lead_vocal';
+}
+
+export function areVocalsRemoved(tracks: readonly Track[]): boolean {
+  return getVisibleTracks(tracks).some(
+    track => containsLeadVocal(track) && track.muted && !track.solo,
+  );
+}
+
+/** Silences the vocals. Once they are split, it silences the lead and keeps the back vocal. */
+export function getRemoveVocalsChanges(
+  tracks: readonly Track[],
+): ChangesByTrackId {
+  return Object.fromEntries(
+    tracks.filter(containsLeadVocal).map(track => [
+      track.id,
+      {
+        muted: true,
+        solo: false,
+        showDetail: getChildTracks(track, tracks).length > 0,
+      },
+    ]),
+  );
+}
+
+export function getRestoreVocalsChanges(
+  tracks: readonly Track[],
+): ChangesByTrackId {
+  return Object.fromEntries(
+    tracks.filter(containsLeadVocal).map(({ id }) => [id, { muted: false }]),
+  );
+}
+
+export function isDefaultMix(tracks: readonly Track[]): boolean {
+  return tracks.every(
+    ({ muted, solo, volume }) =>
+      !muted && !solo && volume === DEFAULT_TRACK_MIX.volume,
+  );
+}
+
+/** Resets mute, solo and volume, also on hidden tracks. `showDetail` is unchanged. */
+export function getResetMixChanges(tracks: readonly Track[]): ChangesByTrackId {
+  return Object.fromEntries(tracks.map(({ id }) => [id, DEFAULT_TRACK_MIX]));
 }

@@ -1,4 +1,8 @@
+import { round } from 'es-toolkit';
 import { clampSpeed } from './speed';
+
+export const MAX_TRAINER_SPEED_STEP = 0.25;
+export const MAX_REPEATS_PER_STEP = 20;
 
 /** Moves a loop's speed from `startSpeed` to `targetSpeed` as it repeats. */
 export interface SpeedTrainer {
@@ -26,4 +30,16 @@ export function getTrainerSpeed(
       ? Math.min(startSpeed + change, targetSpeed)
       : Math.max(startSpeed - change, targetSpeed),
   );
+}
+
+/** Returns the number of repeats that precede the first one at `targetSpeed`. */
+export function countRepeatsToTarget({
+  startSpeed,
+  targetSpeed,
+  speedStep,
+  repeatsPerStep,
+}: SpeedTrainer): number {
+  // Rounding first keeps a floating-point error from adding a step.
+  const stepCount = round(Math.abs(targetSpeed - startSpeed) / speedStep, 6);
+  return Math.ceil(stepCount) * repeatsPerStep;
 }

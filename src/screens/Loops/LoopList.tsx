@@ -1,0 +1,32 @@
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import type { LoopSegment } from '../../domain/loops';
+import { useProjectStore } from '../../state/StoresContext';
+import { useLoopActions } from '../../state/useLoops';
+import { LoopRow } from './LoopRow';
+
+const renderLoop: SortableGridRenderItem<LoopSegment> = ({ item, index }) => (
+  <LoopRow loop={item} index={index} />
+);
+
+export function LoopList() {
+  const loops = useProjectStore(state => state.loops);
+  const { moveLoop } = useLoopActions();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+
+  return (
+    <Animated.ScrollView ref={scrollViewRef} alwaysBounceVertical={false}>
+      <Sortable.Grid
+        data={loops}
+        renderItem={renderLoop}
+        scrollableRef={scrollViewRef}
+        customHandle
+        dragActivationDelay={0}
+        overDrag="vertical"
+        enableActiveItemSnap={false}
+        activeItemScale={1.02}
+        onDragEnd={({ fromIndex, toIndex }) => moveLoop(fromIndex, toIndex)}
+      />
+    </Animated.ScrollView>
+  );
+}

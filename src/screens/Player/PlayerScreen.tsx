@@ -1,0 +1,106 @@
+import { useEffect } from 'react';
+import { ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Spinner } from '../../components/Spinner';
+import type { ScreenProps } from '../../navigation/routes';
+import { findProject } from '../../state/libraryStore';
+import { useLibraryStore, useProjectStore } from '../../state/StoresContext';
+import { useOpenProject } from '../../state/useOpenProject';
+import { Column, Fill, Screen } from '../../theme/primitives';
+import { SCREEN_MARGIN } from '../../theme/tokens';
+import { ChordStrip } from '../Chords/ChordStrip';
+import { ControlPanel } from './ControlPanel';
+import { Mixer } from './mixer/Mixer';
+import { PlaybackNotice } from './PlaybackNotice';
+import { PlayerHeader } from './PlayerHeader';
+import { SeparationCard } from './separation/SeparationCard';
+import { LoopBar } from './timeline/LoopBar';
+import { Timeline } from './timeline/Timeline';
+import { usePeaks } from './usePeaks';
+import { VideoPane } from './video/VideoPane';
+
+/** Keeps its project open for as long as it is mounted. */
+export function PlayerScreen({ route }: ScreenProps<'Player'>) {
+  const { projectId } = route.params;
+  const openProject = useProjectStore(state => state.openProject);
+  const closeProject = useProjectStore(state => state.closeProject);
+  const status = useProjectStore(state =>
+    state.projectId === projectId ? state.status : 'closed',
+  );
+  const title = useLibraryStore(
+    state => findProject(state, projectId)?.title ?? '',
+  );
+
+  useEffect(() => {
+    openProject(projectId);
+    return closeProject;
+  }, [projectId, openProject, closeProject]);
+
+  if (status === 'ready') {
+    return <PlayerContent />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      {status === 'failed' ? (
+        <EmptyState
+          illustration={
+            <Icon name="alert-circle-outline" color="danger" size={64} />
+          }
+          title="This project can’t be opened"
+          description="Its saved data couldn’t be read. Nothing was changed."
+        >
+          <Button
+            variant="primary"
+            isLarge
+            icon="refresh"
+            label="Retry"
+            onPress={() => openProject(projectId)}
+          />
+        </EmptyState>
+      ) : (
+        <SpinnerFrame>
+          <Spinner size="large" aria-label="Opening the project" />
+        </SpinnerFrame>
+      )}
+    </Screen>
+  );
+}
+
+function PlayerContent() {
+  const hasVideo = useOpenProject(project => project.mediaType === 'video');
+  const hasTracks = useProjectStore(state => state.tracks.length > 0);
+  const peaks = usePeaks();
+
+  return (
+    <Screen>
+      <PlayerHeader />
+      <ScrollView alwaysBounceVertical={false}>
+        <Content $gap={8}>
+          <PlaybackNotice />
+          {hasVideo && <VideoPane />}
+          <ChordStrip />
+          <Column>
+            <Timeline peaks={peaks} />
+            <LoopBar />
+          </Column>
+          <SeparationCard peaks={peaks} />
+          {hasTracks && <Mixer />}
+        </Content>
+      </ScrollView>
+      <ControlPanel />
+    </Screen>
+  );
+}
+
+const SpinnerFrame = styled(Fill)`
+  justify-content: center;
+`;
+
+const Content = styled(Column)`
+  padding: 0 ${SCREEN_MARGIN}px 8px;
+`;

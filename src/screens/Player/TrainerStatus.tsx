@@ -1,0 +1,50 @@
+import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/ProgressBar';
+import { countRepeatsToTarget } from '../../domain/speedTrainer';
+import { formatSpeed } from '../../format/numbers';
+import { usePlaybackStore } from '../../state/StoresContext';
+import { useOpenProject } from '../../state/useOpenProject';
+import { Caption, Fill, NumericText, Row } from '../../theme/primitives';
+
+/** The running speed trainer's progress after `repeatCount` completed repeats. */
+export function TrainerStatus({ repeatCount }: { repeatCount: number }) {
+  const trainer = useOpenProject(project => project.speedTrainer);
+  const speed = usePlaybackStore(state => state.speed);
+  const stopTrainer = usePlaybackStore(state => state.stopTrainer);
+  const { repeatsPerStep, targetSpeed } = trainer;
+  const totalRepeatCount = countRepeatsToTarget(trainer);
+  const isAtTarget = repeatCount >= totalRepeatCount;
+
+  return (
+    <Row $gap={12}>
+      <Fill $gap={4}>
+        <Row $gap={4}>
+          <Fill>
+            <Caption numberOfLines={1}>
+              {isAtTarget
+                ? 'Target reached'
+                : `Repeat ${
+                    (repeatCount % repeatsPerStep) + 1
+                  } of ${repeatsPerStep}`}
+            </Caption>
+          </Fill>
+          <NumericText $weight="semibold" aria-live="polite">
+            {formatSpeed(speed)}
+            {!isAtTarget && <Caption> to {formatSpeed(targetSpeed)}</Caption>}
+          </NumericText>
+        </Row>
+        <ProgressBar
+          aria-label="Speed trainer progress"
+          progress={isAtTarget ? 1 : repeatCount / totalRepeatCount}
+        />
+      </Fill>
+      <Button
+        variant="plain"
+        icon="stop-circle-outline"
+        iconSize={28}
+        aria-label="Stop training"
+        onPress={() => stopTrainer()}
+      />
+    </Row>
+  );
+}

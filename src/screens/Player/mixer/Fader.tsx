@@ -1,0 +1,140 @@
+import { useRef } from 'react';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import styled from 'styled-components/native';
+import { TrackIcon } from '../../../components/TrackIcon';
+import { applyDetent, clampVolume, MAX_VOLUME } from '../../../domain/mix';
+import { TRACK_NAMES, type Track } from '../../../domain/tracks';
+import { formatPercent } from '../../../format/numbers';
+import { NumericText, Row, Text } from '../../../theme/primitives';
+import { applyOpacity, type ColorName } from '../../../theme/themes';
+import { MIN_TOUCH_SIZE, RADII } from '../../../theme/tokens';
+import { getAdjustableProps } from '../adjustableProps';
+import { HORIZONTAL_DRAG } from '../horizontalDrag';
+import { useLayoutWidth } from '../useLayoutWidth';
+import { useIsNarrow } from '../windowSize';
+
+const ACCESSIBILITY_STEP = 0.1;
+const THUMB_WIDTH = 3;
+
+interface FaderProps {
+  track: Track;
+  /** Names the track for screen readers. */
+  label: string;
+  color: ColorName;
+  isAudible: boolean;
+  onChange(volume: number): void;
+}
+
+/** A coloured bar whose length is the track's volume. It moves by the distance dragged. */
+export function Fader({
+  track,
+  label,
+  color,
+  isAudible,
+  onChange,
+}: FaderProps) {
+  const { kind, volume } = track;
+  const [width, handleLayout] = useLayoutWidth();
+  const initialVolume = useRef(volume);
+  const isNarrow = useIsNarrow();
+
+  const dragGesture = usePanGesture({
+    ...HORIZONTAL_DRAG,
+    testID: `fader-${kind}`,
+    onActivate: () => {
+      initialVolume.current = volume;
+    },
+    onUpdate: ({ translationX }) =>
+      onChange(
+        applyDetent(
+          initialVolume.current + (translationX / width) * MAX_VOLUME,
+        ),
+      ),
+  });
+
+  return (
+    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+      <Frame
+        {...getAdjustableProps(
+          `${label} volume`,
+          formatPercent(volume),
+          direction =>
+            onChange(clampVolume(volume + direction * ACCESSIBILITY_STEP)),
+        )}
+        onLayout={handleLayout}
+      >
+        <DetentMark />
+        <Bar
+          $color={isAudible ? color : 'inactive'}
+          style={{ width: `${(100 * volume) / MAX_VOLUME}%` }}
+        />
+        <Content $gap={isNarrow ? 4 : 8}>
+          <TrackIcon
+            kind={kind}
+            color={isAudible ? color : 'inactive'}
+            size={20}
+          />
+          <Labels $isStacked={isNarrow}>
+            <Name
+              $size={isNarrow ? 'caption' : 'body'}
+              $weight="medium"
+              $color={isAudible ? 'textPrimary' : 'textSecondary'}
+              numberOfLines={1}
+            >
+              {TRACK_NAMES[kind]}
+            </Name>
+            <NumericText
+              $size={isNarrow ? 'small' : 'caption'}
+              $color={isAudible ? 'textPrimary' : 'textSecondary'}
+            >
+              {formatPercent(volume)}
+            </NumericText>
+          </Labels>
+        </Content>
+      </Frame>
+    </GestureDetector>
+  );
+}
+
+const Frame = styled.View`
+  overflow: hidden;
+  border-radius: ${RADII.control}px;
+  background-color: ${({ theme }) => theme.colors.panel};
+`;
+
+const DetentMark = styled.View`
+  position: absolute;
+  right: ${100 - 100 / MAX_VOLUME}%;
+  bottom: 0;
+  width: ${THUMB_WIDTH}px;
+  height: 5px;
+  background-color: ${({ theme }) => theme.colors.inactive};
+`;
+
+const Bar = styled.View<{ $color: ColorName }>`
+  position: absolute;
+  top: 0;
+  bottom: 0;
+  left: 0;
+  min-width: ${THUMB_WIDTH}px;
+  border-right-width: ${THUMB_WIDTH}px;
+  border-color: ${({ theme, $color }) => theme.colors[$color]};
+  background-color: ${({ theme, $color }) =>
+    applyOpacity(theme.colors[$color], 0.24)};
+`;
+
+const Content = styled(Row)`
+  min-height: ${MIN_TOUCH_SIZE}px;
+  padding: 0 8px;
+`;
+
+const Labels = styled.View<{ $isStacked: boolean }>`
+  flex: 1;
+  flex-direction: ${({ $isStacked }) => ($isStacked ? 'column' : 'row')};
+  align-items: ${({ $isStacked }) => ($isStacked ? 'stretch' : 'center')};
+  justify-content: space-between;
+`;
+
+const Name = styled(Text)`
+  flex-shrink: 1;
+`;
