@@ -1,3 +1,5 @@
+import type { FileSystem } from './fileSystem';
+
 export interface PickedFile {
   /** A temporary copy in the cache directory, which the app deletes after use. */
   path: string;
@@ -9,4 +11,8 @@ export interface PickedFile {
 export interface MediaPicker {
   pickFile(): Promise<PickedFile | null>;
   pickLibraryVideo(): Promise<PickedFile | null>;
+}
+
+export function getPickedFileDirectory(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectory}/picked`;
 }
