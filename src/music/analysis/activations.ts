@@ -1,12 +1,8 @@
 import { clamp } from 'es-toolkit';
-import {
-  BASS_CLASS_COUNT,
-  CHORD_CLASS_COUNT,
-  KEY_CLASS_COUNT,
-} from './vocabulary';
+import { KEY_NAMES, NO_BASS_INDEX, NO_CHORD_INDEX } from './vocabulary';
 
-export const BEAT_FRAME_RATE = 50;
-export const CHORD_FRAME_RATE = 10;
+const BEAT_FRAME_RATE = 50;
+const CHORD_FRAME_RATE = 10;
 
 /** Probabilities of shape [frame, class]. Frame i is centred on i / frameRate seconds. */
 export interface Activation {
@@ -32,9 +28,9 @@ export function createActivations(durationSeconds: number): Activations {
   return {
     beat: createActivation(BEAT_FRAME_RATE, 1),
     downbeat: createActivation(BEAT_FRAME_RATE, 1),
-    chord: createActivation(CHORD_FRAME_RATE, CHORD_CLASS_COUNT),
-    bass: createActivation(CHORD_FRAME_RATE, BASS_CLASS_COUNT),
-    key: createActivation(CHORD_FRAME_RATE, KEY_CLASS_COUNT),
+    chord: createActivation(CHORD_FRAME_RATE, NO_CHORD_INDEX + 1),
+    bass: createActivation(CHORD_FRAME_RATE, NO_BASS_INDEX + 1),
+    key: createActivation(CHORD_FRAME_RATE, KEY_NAMES.length),
   };
 }
 
@@ -71,10 +67,4 @@ export function findMaximumIndex(values: ArrayLike<number>): number {
     }
   }
   return maximumIndex;
-}
-
-/** Returns the log odds of `probability`, clamped to [floor, 1 - floor]. */
-export function computeLogOdds(probability: number, floor: number): number {
-  const clamped = clamp(probability, floor, 1 - floor);
-  return Math.log(clamped / (1 - clamped));
 }

@@ -1,11 +1,12 @@
 import type { Analysis } from '../../domain/chords';
+import { spellChord } from '../spelling';
 import { averageFrames, type Activations } from './activations';
 import { decodeChords } from './decodeChords';
 import { detectKey } from './detectKey';
 import { createSlicedLoopRunner, type LoopRunner } from './slicedLoop';
 import { trackBars } from './trackBars';
 import { trackBeats } from './trackBeats';
-import { createChord, getKeyName, NO_CHORD_INDEX } from './vocabulary';
+import { NO_CHORD_INDEX } from './vocabulary';
 
 const AUDIBLE_BEAT_PROBABILITY = 0.2;
 /** Audio with chords on a smaller fraction of its beats has no key. */
@@ -26,18 +27,16 @@ export async function decodeActivations(
   }));
   const chords = await decodeChords(activations, spans, runLoop);
 
-  const chordCount = chords.filter(
-    ({ chordIndex }) => chordIndex !== NO_CHORD_INDEX,
-  ).length;
+  const chordCount = chords.filter(chord => chord.quality !== 'N').length;
   const hasKey = chordCount > MINIMUM_CHORD_FRACTION * chords.length;
-  const key = hasKey ? getKeyName(await detectKey(activations, runLoop)) : null;
+  const key = hasKey ? await detectKey(activations, runLoop) : null;
 
   const beats: Analysis['beats'] = [];
   await runLoop(spans.length, index => {
     beats.push({
       timeMs: Math.round(1000 * beatTimes[index]),
       beatInBar: positions[index],
-      ...createChord(chords[index]),
+      ...spellChord(chords[index], key),
     });
   });
   return { key, beats };

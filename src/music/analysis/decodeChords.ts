@@ -1,3 +1,6 @@
+import { CHORD_QUALITIES } from '../../domain/chords';
+import { PITCH_CLASS_COUNT } from '../keys';
+import type { UnspelledChord } from '../spelling';
 import {
   averageFrames,
   findMaximumIndex,
@@ -6,11 +9,7 @@ import {
 } from './activations';
 import type { LoopRunner } from './slicedLoop';
 import { traceBestPath } from './traceBestPath';
-import {
-  NO_CHORD_INDEX,
-  PITCH_CLASS_COUNT,
-  type ChordClasses,
-} from './vocabulary';
+import { NO_BASS_INDEX } from './vocabulary';
 
 const PROBABILITY_FLOOR = 0.01;
 /** The cost of a change of chord or bass on each beat of the bar. */
@@ -29,7 +28,7 @@ export async function decodeChords(
   { chord, bass }: Activations,
   spans: readonly BeatSpan[],
   runLoop: LoopRunner,
-): Promise<ChordClasses[]> {
+): Promise<UnspelledChord[]> {
   const averageSpan = (activation: Activation, index: number) =>
     averageFrames(
       activation,
@@ -51,9 +50,14 @@ export async function decodeChords(
   );
 
   return chordPath.map((chordIndex, index) => {
-    const isSlashChord = chordIndex !== NO_CHORD_INDEX && bassPath[index] !== 0;
-    const bassIndex = (chordIndex + bassPath[index]) % PITCH_CLASS_COUNT;
-    return { chordIndex, bassIndex: isSlashChord ? bassIndex : null };
+    const rootPitchClass = chordIndex % PITCH_CLASS_COUNT;
+    const bassPitchClass =
+      (rootPitchClass + bassPath[index]) % PITCH_CLASS_COUNT;
+    return {
+      rootPitchClass,
+      quality: CHORD_QUALITIES[Math.floor(chordIndex / PITCH_CLASS_COUNT)],
+      bassPitchClass: bassPitchClass === rootPitchClass ? null : bassPitchClass,
+    };
   });
 }
 
@@ -65,8 +69,7 @@ function getBassIntervalWeights(
   const weights = new Float32Array(PITCH_CLASS_COUNT).map(
     (_, interval) => probabilities[(chordIndex + interval) % PITCH_CLASS_COUNT],
   );
-  const noBassProbability = probabilities[PITCH_CLASS_COUNT];
-  weights[0] = ROOT_POSITION_ODDS * weights[0] + noBassProbability;
+  weights[0] = ROOT_POSITION_ODDS * weights[0] + probabilities[NO_BASS_INDEX];
   return weights;
 }
 

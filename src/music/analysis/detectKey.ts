@@ -1,12 +1,12 @@
 import { findMaximumIndex, type Activations } from './activations';
 import type { LoopRunner } from './slicedLoop';
-import { NO_CHORD_INDEX } from './vocabulary';
+import { KEY_NAMES, NO_CHORD_INDEX } from './vocabulary';
 
-/** Returns the index of the key with the most probability over frames that have a chord. */
+/** Returns the key with the most probability over frames that have a chord. */
 export async function detectKey(
   { chord, key }: Activations,
   runLoop: LoopRunner,
-): Promise<number> {
+): Promise<string> {
   const totals = new Float64Array(key.classCount);
   await runLoop(key.frameCount, frame => {
     const weight = 1 - chord.values[frame * chord.classCount + NO_CHORD_INDEX];
@@ -14,5 +14,5 @@ export async function detectKey(
       totals[index] += weight * key.values[frame * key.classCount + index];
     }
   });
-  return findMaximumIndex(totals);
+  return KEY_NAMES[findMaximumIndex(totals)];
 }

@@ -1,4 +1,4 @@
-import { computeLogOdds, type Activation } from './activations';
+import type { Activation } from './activations';
 import type { LoopRunner } from './slicedLoop';
 import { traceBestPath } from './traceBestPath';
 
@@ -33,9 +33,9 @@ export async function trackBars(
 
   await runLoop(beatTimes.length, beatIndex => {
     const frame = Math.round(beatTimes[beatIndex] * downbeat.frameRate);
-    const downbeatGain = computeLogOdds(
-      downbeat.values[frame],
-      PROBABILITY_FLOOR,
+    const probability = downbeat.values[frame];
+    const downbeatGain = Math.log(
+      (probability + PROBABILITY_FLOOR) / (1 - probability + PROBABILITY_FLOOR),
     );
     const nextScores = new Float64Array(stateCount).fill(-Infinity);
     for (const { from, to, cost } of TRANSITIONS) {

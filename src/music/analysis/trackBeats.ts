@@ -1,4 +1,4 @@
-import { computeLogOdds, type Activation } from './activations';
+import type { Activation } from './activations';
 import type { LoopRunner } from './slicedLoop';
 
 /** Beat intervals in frames: 214 to 55 beats per minute. */
@@ -6,13 +6,30 @@ const MINIMUM_INTERVAL = 14;
 const MAXIMUM_INTERVAL = 55;
 const INTERVAL_COUNT = MAXIMUM_INTERVAL - MINIMUM_INTERVAL + 1;
 
-/** Added to each beat's log odds. A larger value favours faster tempi. */
-const BEAT_BONUS = 1;
+/** A beat is judged against the mean activation within this many frames. */
+const CONTEXT_RADIUS = 50;
+/** A beat pays off above this multiple of that mean. A larger value favours slower tempi. */
+const BEAT_CONTRAST = 1;
 const PROBABILITY_FLOOR = 0.02;
+/** The cost per frame of each interval, which breaks ties in favour of 110 beats per minute. */
+const TEMPO_PRIOR_WEIGHT = 0.005;
+const PREFERRED_INTERVAL = 27;
 /** A steady tempo alternates between two adjacent intervals, so that change is cheap. */
 const ROUNDING_COST = 0.4;
 /** The cost of any further change, per unit of log tempo ratio. */
 const TEMPO_CHANGE_COST = 30;
+
+const INTERVAL_COSTS = Float64Array.from(
+  { length: INTERVAL_COUNT },
+  (_, index) => {
+    const interval = MINIMUM_INTERVAL + index;
+    return (
+      TEMPO_PRIOR_WEIGHT *
+      interval *
+      Math.log2(interval / PREFERRED_INTERVAL) ** 2
+    );
+  },
+);
 
 /**
  * Returns beat times in seconds: the Viterbi path through states (frame of a beat,
@@ -22,6 +39,7 @@ export async function trackBeats(
   beat: Activation,
   runLoop: LoopRunner,
 ): Promise<number[]> {
+  const gains = await computeBeatGains(beat, runLoop);
   // Row `frame % MAXIMUM_INTERVAL` holds the scores of paths that arrive at `frame`.
   const arrivals = Array.from(
     { length: MAXIMUM_INTERVAL },
@@ -34,11 +52,11 @@ export async function trackBeats(
   await runLoop(beat.frameCount, frame => {
     applyTempoChanges(arrivals[frame % MAXIMUM_INTERVAL], scores, origins);
     backpointers.set(origins, frame * INTERVAL_COUNT);
-    const gain =
-      computeLogOdds(beat.values[frame], PROBABILITY_FLOOR) + BEAT_BONUS;
+    const gain = gains[frame];
     for (let index = 0; index < INTERVAL_COUNT; index++) {
       const nextFrame = frame + MINIMUM_INTERVAL + index;
-      arrivals[nextFrame % MAXIMUM_INTERVAL][index] = scores[index] + gain;
+      arrivals[nextFrame % MAXIMUM_INTERVAL][index] =
+        scores[index] + gain - INTERVAL_COSTS[index];
     }
   });
 
@@ -50,6 +68,27 @@ export async function trackBeats(
     frame -= MINIMUM_INTERVAL + index;
   }
   return frames.reverse().map(beatFrame => refineBeatTime(beat, beatFrame));
+}
+
+/** Returns the score of a beat in each frame. It is 0 in silence, which thus favours no tempo. */
+async function computeBeatGains(
+  { values, frameCount }: Activation,
+  runLoop: LoopRunner,
+): Promise<Float32Array> {
+  const gains = new Float32Array(frameCount);
+  let contextSum = values
+    .subarray(0, CONTEXT_RADIUS)
+    .reduce((sum, value) => sum + value, 0);
+  await runLoop(frameCount, frame => {
+    const threshold = (BEAT_CONTRAST * contextSum) / (2 * CONTEXT_RADIUS);
+    gains[frame] = Math.log(
+      (values[frame] + PROBABILITY_FLOOR) / (threshold + PROBABILITY_FLOOR),
+    );
+    contextSum +=
+      (values[frame + CONTEXT_RADIUS] ?? 0) -
+      (values[frame - CONTEXT_RADIUS] ?? 0);
+  });
+  return gains;
 }
 
 /**
