@@ -1,0 +1,69 @@
+import type { Beat, ChordCorrection } from '../domain/chords';
+import { createId } from '../domain/id';
+import type { TimeRange } from '../domain/loops';
+
+/** Returns the time that a run of beats covers. `endIndex` is exclusive. */
+export function getBeatRange(
+  beats: readonly Beat[],
+  startIndex: number,
+  endIndex: number,
+  durationMs: number,
+): TimeRange {
+  return {
+    startMs: beats[startIndex].timeMs,
+    endMs: endIndex < beats.length ? beats[endIndex].timeMs : durationMs,
+  };
+}
+
+/**
+ * Gives each beat the correction that covers its midpoint, so that a correction still
+ * applies after a new analysis has moved the beats slightly.
+ */
+export function applyCorrections<T extends Beat>(
+  beats: readonly T[],
+  corrections: readonly ChordCorrection[],
+  durationMs: number,
+): (T & { isCorrected: boolean })[] {
+  return beats.map((beat, index) => {
+    const range = getBeatRange(beats, index, index + 1, durationMs);
+    const midpointMs = (range.startMs + range.endMs) / 2;
+    const correction = corrections.find(
+      ({ startMs, endMs }) => startMs <= midpointMs && midpointMs < endMs,
+    );
+    const { root, quality, bass } = correction ?? beat;
+    return {
+      ...beat,
+      root,
+      quality,
+      bass,
+      isCorrected: correction !== undefined,
+    };
+  });
+}
+
+/** Removes `range` from the corrections, and keeps their parts on either side of it. */
+export function clearCorrections(
+  corrections: readonly ChordCorrection[],
+  range: TimeRange,
+): ChordCorrection[] {
+  return corrections
+    .flatMap(correction => [
+      { ...correction, endMs: Math.min(correction.endMs, range.startMs) },
+      {
+        ...correction,
+        id: createId(),
+        startMs: Math.max(correction.startMs, range.endMs),
+      },
+    ])
+    .filter(({ startMs, endMs }) => startMs < endMs);
+}
+
+export function addCorrection(
+  corrections: readonly ChordCorrection[],
+  fields: Omit<ChordCorrection, 'id'>,
+): ChordCorrection[] {
+  return [
+    ...clearCorrections(corrections, fields),
+    { ...fields, id: createId() },
+  ];
+}
