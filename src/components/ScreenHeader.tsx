@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { Caption, Fill, Row, Text } from '../theme/primitives';
 import { Button } from './Button';
 
 /** A back button followed by `children`, below the status bar. */
 export function HeaderBar({ children }: { children: ReactNode }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const insets = useSafeAreaInsets();
   return (
     <Frame style={{ marginTop: insets.top }}>
@@ -16,30 +16,30 @@ export function HeaderBar({ children }: { children: ReactNode }) {
         icon="chevron-left"
         iconSize={32}
         aria-label="Back"
-        onPress={() => navigation.goBack()}
+        onPress={closeScreen}
       />
       {children}
     </Frame>
   );
 }
 
-export function ScreenHeader({
-  title,
-  subtitle,
-}: {
+interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-}) {
+  /** Buttons at the end of the bar. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps) {
   return (
     <HeaderBar>
       <Fill>
         <Text role="heading" $size="heading" $weight="medium" numberOfLines={1}>
           {title}
         </Text>
-        {subtitle !== undefined && (
-          <Caption numberOfLines={1}>{subtitle}</Caption>
-        )}
+        {subtitle !== undefined && <Caption>{subtitle}</Caption>}
       </Fill>
+      {children}
     </HeaderBar>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -11,6 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { Caption, Column, Fill, Row, Text } from '../theme/primitives';
 import { RADII, SCREEN_MARGIN } from '../theme/tokens';
 import { Button } from './Button';
@@ -37,7 +37,7 @@ export function Sheet({
   isScrollable = true,
   children,
 }: SheetProps) {
-  const navigation = useNavigation();
+  const closeSheet = useCloseScreen();
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(useWindowDimensions().height);
   const slideStyle = useAnimatedStyle(() => ({
@@ -45,13 +45,6 @@ export function Sheet({
   }));
 
   useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
-
-  function closeSheet() {
-    // A second tap during the closing animation must not close the screen beneath.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   const dragGesture = usePanGesture({
     activeOffsetY: 8,

@@ -13,3 +13,9 @@ export interface DetailModel {
   localPath: string | null;
   status: DetailModelStatus;
 }
+
+export const DETAIL_MODEL_NAMES: Record<SplittableKind, string> = {
+  vocals: 'Vocal detail',
+  guitar: 'Guitar detail',
+  other: 'Instrument detail',
+};

@@ -1,0 +1,30 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { useAutosaveStore } from '../state/StoresContext';
+import { Button } from './Button';
+import { Notice } from './Notice';
+
+/** Shown below every screen while the latest changes could not be stored. */
+export function AutosaveNotice() {
+  const { hasFailed, flushEdits } = useAutosaveStore(state => state);
+  const insets = useSafeAreaInsets();
+  if (!hasFailed) {
+    return null;
+  }
+
+  return (
+    <Frame style={{ paddingBottom: insets.bottom + 8 }}>
+      <Notice
+        message="Your latest changes aren’t saved"
+        detail="Free some storage on this phone, then try again."
+      >
+        <Button icon="refresh" label="Retry" onPress={flushEdits} />
+      </Notice>
+    </Frame>
+  );
+}
+
+const Frame = styled.View`
+  padding: 8px;
+  background-color: ${({ theme }) => theme.colors.background};
+`;

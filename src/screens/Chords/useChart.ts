@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+import type { ChordEvent } from '../../domain/chords';
+import { applyCorrections } from '../../music/corrections';
+import { useProjectStore } from '../../state/StoresContext';
+import { useOpenProject } from '../../state/useOpenProject';
+
+export type ChartBeat = ChordEvent & { isCorrected: boolean };
+
+/** Returns the open project's beats, with the user's corrections applied. */
+export function useChart(): ChartBeat[] {
+  const chordEvents = useProjectStore(state => state.chordEvents);
+  const corrections = useProjectStore(state => state.corrections);
+  const durationMs = useOpenProject(project => project.durationMs);
+  return useMemo(
+    () => applyCorrections(chordEvents, corrections, durationMs),
+    [chordEvents, corrections, durationMs],
+  );
+}

@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import { createTestServices, seedSeparatedProject } from '../../../dev/testing';
+import { openProject, pressButton } from '../../../dev/testing/screenActions';
+
+const OFFLINE_MESSAGE =
+  'Connect to download this model once; it then works offline';
+
+async function openGuitarSheet(hostMode = 'online') {
+  const services = await createTestServices();
+  services.modelHost.mode = hostMode;
+  await seedSeparatedProject(services);
+  await openProject(services);
+  await pressButton(/Guitar.*detail|Detail.*Guitar/i);
+  return services;
+}
+
+test('Split is disabled until the model is downloaded', async () => {
+  await openGuitarSheet();
+
+  await screen.findByText('5 MB');
+
+  expect(screen.getByRole('button', { name: 'Split' })).toBeDisabled();
+});
+
+test('Download works once a phone that started offline is connected', async () => {
+  const { modelHost } = await openGuitarSheet('offline');
+  await screen.findByText(OFFLINE_MESSAGE);
+
+  modelHost.mode = 'online';
+  await pressButton('Download');
+
+  expect(await screen.findByText('Downloaded')).toBeVisible();
+});
+
+test('Retry replaces a corrupt download', async () => {
+  const { modelHost } = await openGuitarSheet('corrupting');
+  await pressButton('Download');
+  await screen.findByText('Failed');
+
+  modelHost.mode = 'online';
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Downloaded')).toBeVisible();
+});
+
+test('a stalled download can be cancelled', async () => {
+  const { modelHost } = await openGuitarSheet();
+  await screen.findByText('5 MB');
+  modelHost.mode = 'stalling';
+  await pressButton('Download');
+
+  await pressButton('Cancel download');
+
+  expect(await screen.findByText('Not downloaded')).toBeVisible();
+});
+
+test('a split that lacks storage says so', async () => {
+  const { device } = await openGuitarSheet();
+  await pressButton('Download');
+  await screen.findByText('Downloaded');
+  device.freeBytes = 0;
+
+  await pressButton('Split');
+
+  expect(await screen.findByText('Not enough storage')).toBeVisible();
+});

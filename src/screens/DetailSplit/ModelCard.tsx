@@ -1,0 +1,127 @@
+import { useEffect } from 'react';
+import styled from 'styled-components/native';
+import { Badge, type BadgeProps } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Spinner } from '../../components/Spinner';
+import {
+  DETAIL_MODEL_NAMES,
+  type DetailModel,
+  type DetailModelStatus,
+} from '../../domain/detailModel';
+import type { UserError } from '../../domain/errors';
+import { OfflineError } from '../../domain/offlineError';
+import type { SplittableKind } from '../../domain/tracks';
+import { formatSize } from '../../format/numbers';
+import { findModel } from '../../state/modelStore';
+import { useModelStore } from '../../state/StoresContext';
+import {
+  Caption,
+  Column,
+  Fill,
+  NumericText,
+  Row,
+  Text,
+} from '../../theme/primitives';
+import { RADII } from '../../theme/tokens';
+
+const STATUS_BADGES: Record<DetailModelStatus, BadgeProps> = {
+  absent: { label: 'Not downloaded', color: 'textSecondary' },
+  downloading: { label: 'Downloading', color: 'warning' },
+  ready: { label: 'Downloaded', color: 'success', icon: 'check' },
+  failed: { label: 'Failed', color: 'danger', icon: 'alert-circle-outline' },
+};
+
+/** The model that splits `kind`: its size, its status and the way to download it. */
+export function ModelCard({ kind }: { kind: SplittableKind }) {
+  const state = useModelStore(modelState => modelState);
+  const { refreshManifest } = state;
+  const model = findModel(state, kind);
+  const status = model?.status ?? 'absent';
+  const isChecking =
+    model === undefined &&
+    (state.manifestStatus === 'idle' || state.manifestStatus === 'checking');
+  const canDownload =
+    !isChecking && (status === 'absent' || status === 'failed');
+  const error = model ? state.downloads[model.id]?.error : state.manifestError;
+
+  const isDownloaded = status === 'ready';
+  useEffect(() => {
+    if (!isDownloaded) {
+      refreshManifest();
+    }
+  }, [isDownloaded, refreshManifest]);
+
+  return (
+    <>
+      <Frame $gap={12}>
+        <Row $gap={8}>
+          <Fill>
+            <Text $weight="medium">{DETAIL_MODEL_NAMES[kind]} model</Text>
+            {isChecking && <Caption>Checking its size</Caption>}
+            {model && status !== 'downloading' && (
+              <Caption>{formatSize(model.sizeBytes)}</Caption>
+            )}
+          </Fill>
+          {isChecking ? (
+            <Spinner aria-label="Checking for the model" />
+          ) : (
+            <Badge {...STATUS_BADGES[status]} />
+          )}
+        </Row>
+        {model && status === 'downloading' && (
+          <DownloadProgress model={model} />
+        )}
+        {canDownload && (
+          <Button
+            icon={status === 'failed' ? 'refresh' : 'tray-arrow-down'}
+            label={status === 'failed' ? 'Retry' : 'Download'}
+            onPress={() => state.downloadModel(kind)}
+          />
+        )}
+      </Frame>
+      {canDownload && error && <DownloadNotice error={error} />}
+    </>
+  );
+}
+
+function DownloadProgress({ model }: { model: DetailModel }) {
+  const progress = useModelStore(
+    state => state.downloads[model.id]?.progress ?? 0,
+  );
+  const cancelDownload = useModelStore(state => state.cancelDownload);
+
+  return (
+    <Row $gap={8}>
+      <Fill $gap={8}>
+        <ProgressBar progress={progress} aria-label="Model download" />
+        <NumericText $size="caption" $color="textSecondary">
+          {formatSize(Math.round(progress * model.sizeBytes))} of{' '}
+          {formatSize(model.sizeBytes)}
+        </NumericText>
+      </Fill>
+      <Button
+        variant="link"
+        label="Cancel"
+        aria-label="Cancel download"
+        onPress={() => cancelDownload(model.id)}
+      />
+    </Row>
+  );
+}
+
+function DownloadNotice({ error }: { error: UserError }) {
+  return error instanceof OfflineError ? (
+    <Notice color="warning" icon="wifi-off" message={error.message} />
+  ) : (
+    <Notice message={error.message} detail={error.detail} />
+  );
+}
+
+const Frame = styled(Column)`
+  padding: 12px;
+  border-width: 1px;
+  border-radius: ${RADII.card}px;
+  border-color: ${({ theme }) => theme.colors.border};
+`;

@@ -1,0 +1,88 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { basename } from 'node:path';
+import {
+  createTestServices,
+  readWavChannel,
+  seedDetailSplit,
+  seedImportedProject,
+  seedSeparatedProject,
+} from '../../../dev/testing';
+import {
+  openProject,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/screenActions';
+import { SAMPLE_RATE } from '../../audio/pcm';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function openExportSheet() {
+  await openProject(services);
+  await pressButton('Export');
+}
+
+async function findSharedPaths() {
+  await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
+  await screen.findByText('Format');
+  return services.shareSheet.sharedFiles[0].paths;
+}
+
+test('selected base and detail tracks are shared together', async () => {
+  const { tracks } = await seedSeparatedProject(services);
+  await seedDetailSplit(services, tracks[0]);
+  await openExportSheet();
+
+  await pressControl('radio', 'Tracks');
+  await pressControl('checkbox', 'Bass');
+  await pressControl('checkbox', 'Back Vocal');
+  await pressControl('radio', 'WAV');
+  await pressButton('Export 2 tracks');
+
+  const fileNames = (await findSharedPaths()).map(path => basename(path));
+  expect(fileNames.sort()).toEqual([
+    'Test Song - Back Vocal.wav',
+    'Test Song - Bass.wav',
+  ]);
+});
+
+test('export is disabled while no track is selected', async () => {
+  await seedSeparatedProject(services);
+  await openExportSheet();
+
+  await pressControl('radio', 'Tracks');
+
+  expect(
+    screen.getByRole('button', { name: 'Choose tracks to export' }),
+  ).toBeDisabled();
+});
+
+test('an unseparated project exports only its active loop', async () => {
+  await seedImportedProject(services, {
+    selection: { startMs: 500, endMs: 1500 },
+  });
+  await openExportSheet();
+
+  await pressControl('switch', 'Active loop only');
+  await pressControl('radio', 'WAV');
+  await pressButton('Export mix');
+
+  const [path] = await findSharedPaths();
+  expect(await readWavChannel(services.fileSystem, path)).toHaveLength(
+    SAMPLE_RATE,
+  );
+});
+
+test('a failed export shows the cause and can be repeated', async () => {
+  await seedImportedProject(services);
+  await openExportSheet();
+  services.device.freeBytes = 0;
+
+  await pressButton('Export mix');
+
+  expect(await screen.findByText('Not enough storage')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Export mix' })).toBeEnabled();
+});

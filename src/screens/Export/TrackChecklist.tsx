@@ -1,0 +1,67 @@
+import { xor } from 'es-toolkit';
+import styled from 'styled-components/native';
+import { DividedList } from '../../components/DividedList';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { TrackIcon } from '../../components/TrackIcon';
+import {
+  getBaseKind,
+  getBaseTracks,
+  getChildTracks,
+  TRACK_NAMES,
+  type Track,
+} from '../../domain/tracks';
+
+interface TrackChecklistProps {
+  tracks: readonly Track[];
+  selectedIds: readonly string[];
+  onChange(selectedIds: string[]): void;
+}
+
+/** Every base track, each followed by its detail tracks. */
+export function TrackChecklist({
+  tracks,
+  selectedIds,
+  onChange,
+}: TrackChecklistProps) {
+  const orderedTracks = getBaseTracks(tracks).flatMap(parent => [
+    parent,
+    ...getChildTracks(parent, tracks),
+  ]);
+
+  return (
+    <DividedList>
+      {orderedTracks.map(track => {
+        const isSelected = selectedIds.includes(track.id);
+        return (
+          <ListRow
+            key={track.id}
+            role="checkbox"
+            aria-checked={isSelected}
+            title={TRACK_NAMES[track.kind]}
+            leading={
+              <Indent $isDetail={track.parentTrackId !== null}>
+                <TrackIcon
+                  kind={track.kind}
+                  color={getBaseKind(track, tracks)}
+                />
+              </Indent>
+            }
+            trailing={
+              <Icon
+                name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                color={isSelected ? 'accent' : 'textSecondary'}
+                size={24}
+              />
+            }
+            onPress={() => onChange(xor(selectedIds, [track.id]))}
+          />
+        );
+      })}
+    </DividedList>
+  );
+}
+
+const Indent = styled.View<{ $isDetail: boolean }>`
+  padding-left: ${({ $isDetail }) => ($isDetail ? 24 : 0)}px;
+`;

@@ -1,0 +1,117 @@
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import {
+  createTestServices,
+  seedImportedProject,
+  seedSeparatedProject,
+} from '../../../dev/testing';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, pressControl } from '../../../dev/testing/screenActions';
+
+async function renderLibrary() {
+  const services = await createTestServices();
+  await seedSeparatedProject(services, {
+    title: 'Blue Hour',
+    createdAt: 1,
+    originalKey: 'E minor',
+  });
+  await seedImportedProject(services, { title: 'Harbor Lights', createdAt: 2 });
+  return { services, ...(await renderApp(services)) };
+}
+
+function getTitles() {
+  return screen
+    .queryAllByText(/^(Blue Hour|Harbor Lights)$/)
+    .map(element => element.props.children);
+}
+
+function getDialogButton(name) {
+  return within(screen.getByLabelText('Delete “Blue Hour”?')).getByRole(
+    'button',
+    { name },
+  );
+}
+
+test('projects are listed newest first', async () => {
+  await renderLibrary();
+
+  expect(getTitles()).toEqual(['Harbor Lights', 'Blue Hour']);
+});
+
+test('a row gives title, duration, state, key and last-opened time', async () => {
+  await renderLibrary();
+
+  expect(
+    screen.getByRole('button', {
+      name: 'Blue Hour, 0:03, Separated, E minor · Just now',
+    }),
+  ).toBeVisible();
+});
+
+test('sorting by title reorders the list', async () => {
+  await renderLibrary();
+
+  await pressButton('Sort: Newest');
+  await pressControl('radio', 'Title');
+
+  await waitFor(() =>
+    expect(getTitles()).toEqual(['Blue Hour', 'Harbor Lights']),
+  );
+});
+
+test('search keeps only matching titles', async () => {
+  const { user } = await renderLibrary();
+
+  await user.type(screen.getByLabelText('Search by title'), 'blue');
+
+  expect(getTitles()).toEqual(['Blue Hour']);
+});
+
+test('a search without results offers to show all songs', async () => {
+  const { user } = await renderLibrary();
+  await user.type(screen.getByLabelText('Search by title'), 'zzz');
+
+  await pressButton('Show all songs');
+
+  expect(getTitles()).toHaveLength(2);
+});
+
+test('the delete accessibility action deletes after confirmation', async () => {
+  const { user } = await renderLibrary();
+  fireEvent(
+    screen.getByRole('button', { name: /^Blue Hour,/ }),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'delete' } },
+  );
+
+  await user.press(getDialogButton('Delete'));
+
+  await waitFor(() => expect(getTitles()).toEqual(['Harbor Lights']));
+});
+
+test('cancelling the dialog keeps the project', async () => {
+  const { user } = await renderLibrary();
+  await pressButton('Delete Blue Hour');
+
+  await user.press(getDialogButton('Cancel'));
+
+  expect(getTitles()).toHaveLength(2);
+});
+
+test('a failed deletion is reported in the dialog', async () => {
+  const { services, user } = await renderLibrary();
+  jest
+    .spyOn(services.database, 'executeTransaction')
+    .mockRejectedValue(new Error('SQLITE_IOERR'));
+  await pressButton('Delete Blue Hour');
+
+  await user.press(getDialogButton('Delete'));
+
+  expect(
+    await screen.findByText('That didn’t work. Try again.'),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,68 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { Button } from '../../components/Button';
+import { DeleteProjectDialog } from '../../components/DeleteProjectDialog';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import type { Project } from '../../domain/project';
+import { searchProjects } from '../../domain/projectSearch';
+import { useLibraryStore, useSettingsStore } from '../../state/StoresContext';
+import { Divider } from '../../theme/primitives';
+import { SCREEN_MARGIN } from '../../theme/tokens';
+import { ProjectRow } from './ProjectRow';
+
+interface ProjectListProps {
+  query: string;
+  onClearQuery(): void;
+}
+
+export function ProjectList({ query, onClearQuery }: ProjectListProps) {
+  const insets = useSafeAreaInsets();
+  const projects = useLibraryStore(state => state.projects);
+  const sortOrder = useSettingsStore(state => state.sortOrder);
+  const [projectToDelete, setProjectToDelete] = useState<Project | null>(null);
+
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(
+    () => searchProjects(projects, deferredQuery, sortOrder),
+    [projects, deferredQuery, sortOrder],
+  );
+
+  return (
+    <>
+      <FlatList
+        data={matches}
+        renderItem={({ item }) => (
+          <ProjectRow project={item} onDelete={setProjectToDelete} />
+        )}
+        ItemSeparatorComponent={RowDivider}
+        ListEmptyComponent={
+          <EmptyState
+            illustration={
+              <Icon name="magnify" color="textSecondary" size={48} />
+            }
+            title="No matching songs"
+            description={`No title in your library is like “${deferredQuery.trim()}”.`}
+          >
+            <Button label="Show all songs" onPress={onClearQuery} />
+          </EmptyState>
+        }
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {projectToDelete && (
+        <DeleteProjectDialog
+          project={projectToDelete}
+          onClose={() => setProjectToDelete(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const RowDivider = styled(Divider)`
+  margin: 0 ${SCREEN_MARGIN}px;
+`;

@@ -1,0 +1,98 @@
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import type { TakeState } from '../../state/takeStore';
+import { Fill } from '../../theme/primitives';
+import { SCREEN_MARGIN } from '../../theme/tokens';
+import { RecordButton } from './RecordButton';
+import { RecorderHeader } from './RecorderHeader';
+import { SaveControls } from './SaveControls';
+import { TakeNotice } from './TakeNotice';
+
+interface RecorderLayoutProps {
+  take: TakeState;
+  canStart: boolean;
+  onStart(): void;
+  /** The level display or the camera preview. */
+  children: ReactNode;
+}
+
+/** The parts that audio and video recording share: header, controls, and leaving the screen. */
+export function RecorderLayout({
+  take,
+  canStart,
+  onStart,
+  children,
+}: RecorderLayoutProps) {
+  const navigation = useNavigation();
+  const { status, savedProjectId } = take;
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  const hasUnsavedTake =
+    status !== 'loading' && status !== 'ready' && status !== 'saved';
+  const isRecording = status === 'recording';
+
+  usePreventRemove(hasUnsavedTake, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (savedProjectId !== null) {
+      navigation.dispatch(
+        StackActions.replace('Player', { projectId: savedProjectId }),
+      );
+    }
+  }, [navigation, savedProjectId]);
+
+  async function discardTakeAndLeave(action: NavigationAction) {
+    setBlockedAction(null);
+    await take.discardTake();
+    navigation.dispatch(action);
+  }
+
+  return (
+    <>
+      <RecorderHeader isRecording={isRecording} />
+      <Content $gap={16}>
+        {children}
+        <TakeNotice take={take} />
+        <Controls>
+          {status === 'stopped' || status === 'saving' || status === 'saved' ? (
+            <SaveControls take={take} />
+          ) : (
+            <RecordButton
+              isRecording={isRecording}
+              disabled={!isRecording && !(status === 'ready' && canStart)}
+              onPress={isRecording ? () => take.stopTake('user') : onStart}
+            />
+          )}
+        </Controls>
+      </Content>
+      {blockedAction && (
+        <ConfirmDialog
+          isVisible={isRecording || status === 'stopped'}
+          title="Discard this take?"
+          description="The recording will be deleted. This can’t be undone."
+          cancelLabel="Keep"
+          confirmLabel="Discard"
+          onCancel={() => setBlockedAction(null)}
+          onConfirm={() => discardTakeAndLeave(blockedAction)}
+        />
+      )}
+    </>
+  );
+}
+
+const Content = styled(Fill)`
+  padding: 0 ${SCREEN_MARGIN}px ${SCREEN_MARGIN}px;
+`;
+
+const Controls = styled.View`
+  justify-content: center;
+  min-height: 100px;
+`;

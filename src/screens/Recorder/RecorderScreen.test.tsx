@@ -1,0 +1,165 @@
+import { act, screen } from '@testing-library/react-native';
+import { createTestContext, listFiles } from '../../../dev/testing';
+import { changeAppState, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/screenActions';
+import { MAX_DURATION_MS } from '../../domain/project';
+
+let services;
+let repository;
+
+beforeEach(async () => {
+  ({ services, repository } = await createTestContext());
+});
+
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
+async function openRecorder(source = 'Record Audio') {
+  const app = await renderApp(services);
+  await pressButton('Add a song');
+  await pressButton(source);
+  return app;
+}
+
+async function startTake(source) {
+  const app = await openRecorder(source);
+  await pressButton('Start recording');
+  await screen.findByText('Recording');
+  return app;
+}
+
+async function saveTake() {
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Play' });
+  return repository.listProjects();
+}
+
+test.each([
+  ['Record Audio', 'audio'],
+  ['Record Video', 'video'],
+])('%s saves a project of type %s', async (source, mediaType) => {
+  await startTake(source);
+
+  await pressButton('Stop recording');
+
+  expect(await saveTake()).toMatchObject([
+    { mediaType, title: expect.stringMatching(/^Recording /) },
+  ]);
+});
+
+test('the meter follows the input level', async () => {
+  await startTake();
+
+  act(() => services.audioRecorder.activeOptions.onLevel(0.1));
+
+  expect(screen.getByLabelText('Input level')).toHaveAccessibilityValue({
+    now: 20,
+    max: 30,
+  });
+});
+
+test('a denied permission offers the system settings', async () => {
+  services.permissions.statuses.microphone = 'denied';
+  await openRecorder();
+
+  await pressButton('Open Settings');
+
+  expect(services.permissions.openSettings).toHaveBeenCalled();
+});
+
+test('the Recorder is ready on return from granting the permission', async () => {
+  services.permissions.statuses.camera = 'denied';
+  await openRecorder('Record Video');
+  await screen.findByText('Allow camera access');
+
+  services.permissions.statuses.camera = 'granted';
+  await changeAppState('active');
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'Start recording',
+      disabled: false,
+    }),
+  ).toBeVisible();
+});
+
+test.each([
+  [
+    'a phone call',
+    () =>
+      act(async () => services.audioRecorder.activeOptions.onInterruption()),
+  ],
+  ['backgrounding', () => changeAppState('background')],
+])('%s stops the take and offers Save', async (_cause, interruptTake) => {
+  await startTake();
+
+  await interruptTake();
+
+  await screen.findByText('Recording was interrupted');
+  expect(await saveTake()).toHaveLength(1);
+});
+
+test('the duration limit stops the take and offers Save', async () => {
+  await startTake();
+
+  const limitTime = Date.now() + MAX_DURATION_MS;
+  jest.spyOn(Date, 'now').mockReturnValue(limitTime);
+
+  await screen.findByText('You reached the 20-minute limit');
+  expect(await saveTake()).toHaveLength(1);
+});
+
+test('a failed save keeps the take for a retry', async () => {
+  await startTake();
+  await pressButton('Stop recording');
+  services.device.freeBytes = 0;
+  await pressButton('Save');
+  await screen.findByText('Not enough storage');
+
+  services.device.freeBytes = 1e9;
+
+  expect(await saveTake()).toHaveLength(1);
+});
+
+test('an unsaved take is offered again after a restart', async () => {
+  const { unmount } = await startTake();
+  await pressButton('Stop recording');
+  await screen.findByRole('button', { name: 'Save' });
+  unmount();
+  ({ services, repository } = await createTestContext(
+    await services.restartApp(),
+  ));
+
+  await openRecorder();
+
+  await screen.findByText('You have an unsaved take');
+  expect(await saveTake()).toHaveLength(1);
+});
+
+test('Cancel deletes the take after confirmation', async () => {
+  await startTake();
+
+  await pressButton('Cancel');
+  await pressButton('Discard');
+
+  await screen.findByText(/No projects yet/);
+  expect(await listFiles(services.fileSystem.documentsDirectory)).toEqual([]);
+});
+
+test('declining to discard continues the recording', async () => {
+  await startTake();
+
+  await pressButton('Cancel');
+  await pressButton('Keep');
+
+  expect(screen.getByText('Recording')).toBeVisible();
+});
+
+test('the front camera can record when there is no back camera', async () => {
+  services.camera.availablePositions = ['front'];
+  await openRecorder('Record Video');
+  await screen.findByText('No camera available');
+
+  await pressButton('Flip to front camera');
+
+  expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+});

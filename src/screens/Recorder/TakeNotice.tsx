@@ -1,0 +1,36 @@
+import { Notice } from '../../components/Notice';
+import type { StopReason, TakeState } from '../../state/takeStore';
+
+const STOP_NOTICES: Record<
+  Exclude<StopReason, 'user'>,
+  { message: string; detail: string }
+> = {
+  interruption: {
+    message: 'Recording was interrupted',
+    detail: 'Everything up to that point is kept. Save it to use it.',
+  },
+  durationLimit: {
+    message: 'You reached the 20-minute limit',
+    detail: 'The whole take is kept. Save it to use it.',
+  },
+  appExit: {
+    message: 'You have an unsaved take',
+    detail:
+      'Partwise closed before it was saved. Save it now, or cancel to discard it.',
+  },
+};
+
+/** Explains a failure, or a stop that the user did not ask for. */
+export function TakeNotice({
+  take: { error, stopReason },
+}: {
+  take: TakeState;
+}) {
+  if (error !== null) {
+    return <Notice message={error.message} detail={error.detail} />;
+  }
+  if (stopReason === null || stopReason === 'user') {
+    return null;
+  }
+  return <Notice color="warning" {...STOP_NOTICES[stopReason]} />;
+}

@@ -1,0 +1,45 @@
+import { useCallback, useEffect, type ReactNode } from 'react';
+import type { Services } from '../../services';
+import { loadStores } from '../../state/stores';
+import { StoresContext } from '../../state/StoresContext';
+import { useAsyncValue } from '../../state/useAsyncValue';
+import { AppThemeProvider } from '../../theme/AppThemeProvider';
+import { ErrorScreen } from './ErrorScreen';
+import { LoadingScreen } from './LoadingScreen';
+
+interface StoresProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+/** Loads the stores, and shows the start-up screens until `children` can render. */
+export function StoresProvider({ services, children }: StoresProviderProps) {
+  const [stores, reloadStores] = useAsyncValue(
+    useCallback(() => loadStores(services), [services]),
+  );
+  const isLoading = stores.status === 'loading';
+
+  useEffect(() => {
+    if (!isLoading) {
+      services.device.hideSplashScreen();
+    }
+  }, [isLoading, services]);
+
+  if (stores.status === 'ready') {
+    return <StoresContext value={stores.value}>{children}</StoresContext>;
+  }
+  return (
+    <AppThemeProvider setting="dark">
+      {isLoading ? (
+        <LoadingScreen />
+      ) : (
+        <ErrorScreen
+          title="Your library can’t be opened"
+          description="Nothing has been deleted. Check that the phone has free storage and that Partwise is up to date, then try again."
+          actionLabel="Retry"
+          onAction={reloadStores}
+        />
+      )}
+    </AppThemeProvider>
+  );
+}

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+
+type AsyncValue<T> =
+  | { status: 'loading' }
+  | { status: 'failed' }
+  | { status: 'ready'; value: T };
+
+/**
+ * Calls `loadValue` on mount, when it changes and on `reloadValue`.
+ * The previous result stays in place during a reload.
+ */
+export function useAsyncValue<T>(
+  loadValue: () => Promise<T>,
+): [AsyncValue<T>, reloadValue: () => void] {
+  const [result, setResult] = useState<AsyncValue<T>>({ status: 'loading' });
+  const [reloadCount, setReloadCount] = useState(0);
+
+  useEffect(() => {
+    let isCurrent = true;
+    loadValue().then(
+      value => isCurrent && setResult({ status: 'ready', value }),
+      () => isCurrent && setResult({ status: 'failed' }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [loadValue, reloadCount]);
+
+  return [result, () => setReloadCount(count => count + 1)];
+}
