@@ -8,10 +8,10 @@ import {
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { CountInMode } from '../../domain/project';
-import { findJob } from '../../state/jobStore';
-import { useJobStore, useProjectStore } from '../../state/StoresContext';
+import { useProjectStore } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Caption, Column, Divider, Text } from '../../theme/primitives';
+import { useAnalysis } from '../Chords/useAnalysis';
 
 const COUNT_IN_OPTIONS: Option<CountInMode>[] = [
   { value: 'off', label: 'Off' },
@@ -66,10 +66,8 @@ function MetronomeOptions() {
 
 /** Stands in for the options until an analysis has found beats. */
 function BeatAnalysis() {
-  const projectId = useOpenProject(project => project.id);
   const isAnalyzed = useOpenProject(project => project.analyzedAt !== null);
-  const job = useJobStore(state => findJob(state, projectId, 'analysis'));
-  const analyzeProject = useJobStore(state => state.analyzeProject);
+  const { job, startAnalysis } = useAnalysis();
 
   if (job && job.status !== 'failed') {
     return <JobProgress title="Finding the beat" job={job} />;
@@ -98,7 +96,7 @@ function BeatAnalysis() {
         isLarge
         icon={job ? 'refresh' : 'metronome'}
         label={job ? 'Retry' : 'Find the beat'}
-        onPress={() => analyzeProject(projectId)}
+        onPress={startAnalysis}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import { TrackIcon } from '../../../components/TrackIcon';
 import { applyDetent, clampVolume, MAX_VOLUME } from '../../../domain/mix';
@@ -9,7 +9,7 @@ import { NumericText, Row, Text } from '../../../theme/primitives';
 import { applyOpacity, type ColorName } from '../../../theme/themes';
 import { MIN_TOUCH_SIZE, RADII } from '../../../theme/tokens';
 import { getAdjustableProps } from '../adjustableProps';
-import { HORIZONTAL_DRAG } from '../horizontalDrag';
+import { useHorizontalDrag } from '../useHorizontalDrag';
 import { useLayoutWidth } from '../useLayoutWidth';
 import { useIsNarrow } from '../windowSize';
 
@@ -38,8 +38,7 @@ export function Fader({
   const initialVolume = useRef(volume);
   const isNarrow = useIsNarrow();
 
-  const dragGesture = usePanGesture({
-    ...HORIZONTAL_DRAG,
+  const dragGesture = useHorizontalDrag({
     testID: `fader-${kind}`,
     onActivate: () => {
       initialVolume.current = volume;

@@ -1,4 +1,4 @@
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import type { TimeRange } from '../../../domain/loops';
 import {
@@ -13,7 +13,7 @@ import { useOpenProject } from '../../../state/useOpenProject';
 import { Text } from '../../../theme/primitives';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../../theme/tokens';
 import { getAdjustableProps } from '../adjustableProps';
-import { HORIZONTAL_DRAG } from '../horizontalDrag';
+import { useHorizontalDrag } from '../useHorizontalDrag';
 import type { WaveformGestureCallbacks } from './useWaveformGesture';
 import { convertFractionToTime, convertTimeToFraction } from './viewport';
 
@@ -55,8 +55,7 @@ export function RangeHandle({
     return getMovedRange(snapTime(convertFractionToTime(viewport, fraction)));
   }
 
-  const dragGesture = usePanGesture({
-    ...HORIZONTAL_DRAG,
+  const dragGesture = useHorizontalDrag({
     testID: `handle-${name}`,
     onUpdate: ({ translationX }) =>
       onPreview({ range: getDraggedRange(translationX) }),

@@ -10,7 +10,7 @@ import { createRange } from '../../../domain/selection';
 import { usePlaybackStore } from '../../../state/StoresContext';
 import { useLoopActions } from '../../../state/useLoops';
 import { useOpenProject } from '../../../state/useOpenProject';
-import { DRAG_THRESHOLD, HORIZONTAL_DRAG } from '../horizontalDrag';
+import { DRAG_THRESHOLD, useHorizontalDrag } from '../useHorizontalDrag';
 import { convertFractionToTime, type ViewportAnchor } from './viewport';
 
 const LONG_PRESS_MS = 350;
@@ -50,8 +50,7 @@ export function useWaveformGesture(
     onActivate: ({ x }) => seekTo(getTimeAt(x)),
   });
 
-  const seekGesture = usePanGesture({
-    ...HORIZONTAL_DRAG,
+  const seekGesture = useHorizontalDrag({
     testID: 'waveform-seek',
     onUpdate: ({ x }) => onPreview({ positionMs: getTimeAt(x) }),
     onDeactivate: ({ x, canceled }) => {

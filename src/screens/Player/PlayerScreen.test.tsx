@@ -1,0 +1,108 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { detectAudibleKinds } from '../../../dev/testing';
+import {
+  createPlayerFixture,
+  openPlayer,
+  performGesture,
+  renderPlayer,
+} from '../../../dev/testing/playerScreen';
+import { pressButton, pressControl } from '../../../dev/testing/screenActions';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { resolveUri } from '../../jobs/projectFiles';
+
+test('speed, loops and the playhead are restored after a force-quit', async () => {
+  const player = await renderPlayer({ durationMs: 100000 });
+  await pressControl('radio', '0.75×');
+  for (const x of [1000, 4000]) {
+    await performGesture('waveform-select', [
+      { x },
+      { x: x + 800, translationX: 800 },
+    ]);
+    await pressButton('Save loop');
+  }
+  await performGesture('waveform-tap', [{ x: 9000 }]);
+  await player.expectStoredProject({ speed: 0.75, playheadMs: 90000 });
+  await player.expectStoredLoops([
+    { startMs: 10000, endMs: 18000 },
+    { startMs: 40000, endMs: 48000 },
+  ]);
+
+  const restartedServices = await player.services.restartApp();
+  player.unmount();
+  await openPlayer(restartedServices, player.project);
+
+  expect(screen.getByRole('radio', { name: '0.75×' })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Loop 1' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Loop 2', selected: true }),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Position')).toHaveAccessibilityValue({
+    text: '1:30 of 1:40',
+  });
+});
+
+test('a song plays before it is separated', async () => {
+  const player = await renderPlayer();
+
+  await pressButton('Play');
+
+  expect(detectAudibleKinds(await player.advanceAudio(1500))).toHaveLength(6);
+  expect(screen.getByText('0:01 / 0:03')).toBeOnTheScreen();
+});
+
+test('leaving the Player stops the sound', async () => {
+  const player = await renderPlayer();
+  await pressButton('Play');
+  await player.advanceAudio(500);
+
+  await pressButton('Back');
+  await player.advanceAudio(100);
+
+  expect(detectAudibleKinds(await player.advanceAudio(500))).toEqual([]);
+});
+
+test('the back button moves the playhead 5 s', async () => {
+  const player = await renderPlayer({ durationMs: 10000, playheadMs: 8000 });
+
+  await pressButton('Back 5 seconds');
+
+  await player.expectStoredProject({ playheadMs: 3000 });
+});
+
+test('the slider and the stepper store speed and pitch', async () => {
+  const player = await renderPlayer();
+
+  fireEvent(screen.getByLabelText('Speed'), 'valueChange', Math.fround(0.35));
+  await pressButton('Decrease pitch');
+
+  await player.expectStoredProject({ speed: 0.35, pitchSemitones: -1 });
+});
+
+test('a missing track file is named in a notice', async () => {
+  const { services, project, tracks } = await createPlayerFixture({
+    isSeparated: true,
+  });
+  const { fileSystem } = services;
+  await fileSystem.removePath(resolveUri(fileSystem, tracks[0].fileUri));
+
+  await openPlayer(services, project);
+
+  expect(
+    await screen.findByText(/The Vocals track can.t be read/),
+  ).toBeOnTheScreen();
+});
+
+test('a project whose rows cannot be read opens on retry', async () => {
+  const { services, project } = await createPlayerFixture();
+  const { user } = await renderApp(services);
+  const execute = jest
+    .spyOn(services.database, 'execute')
+    .mockRejectedValue(new Error('SQLITE_IOERR'));
+  await user.press(screen.getByText(project.title));
+  await screen.findByText('This project can’t be opened');
+
+  execute.mockRestore();
+  await user.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
