@@ -14,6 +14,7 @@ import {
 } from './exportPlan';
 import { detectFullDisk, requireFreeSpace } from './freeSpace';
 import type { JobContext, JobControl } from './job';
+import { EXPORTS_URI } from './projectFiles';
 import {
   requiresRendering,
   writeExportFile,
@@ -21,9 +22,6 @@ import {
 } from './writeExportFile';
 
 export { estimateExportSize };
-
-/** Relative to the cache directory. */
-const EXPORTS_URI = 'exports';
 
 const MIME_TYPES: Record<ExportFormat, string> = {
   wav: 'audio/wav',

@@ -27,13 +27,19 @@ export function getMixInputs(
   }));
 }
 
-export function createUnreadableInputError({ track }: MixInput): UserError {
-  const subject = track ? `The ${TRACK_NAMES[track.kind]} track` : 'This song';
-  const remedy = track?.parentTrackId
-    ? 'Run its detail split again'
-    : 'Import the song again';
-  return new UserError(
-    `${subject} can't be read`,
-    `Its audio file is missing or damaged. ${remedy} to restore it.`,
-  );
+/** The file of a mix input is missing or damaged. */
+export class UnreadableInputError extends UserError {
+  /** `track` is null for the unseparated song. */
+  constructor(readonly track: Track | null) {
+    const subject = track
+      ? `The ${TRACK_NAMES[track.kind]} track`
+      : 'This song';
+    const remedy = track?.parentTrackId
+      ? 'Running its detail split again'
+      : 'Separating the song';
+    super(
+      `${subject} can’t be read`,
+      `Its audio file is missing or damaged. ${remedy} restores it.`,
+    );
+  }
 }

@@ -9,7 +9,7 @@ import type { Services } from '../services';
 import type { FileSystem } from '../services/fileSystem';
 import type { ExportFile, ExportTiming } from './exportPlan';
 import type { JobControl } from './job';
-import { createUnreadableInputError, type MixInput } from './mixInputs';
+import { UnreadableInputError, type MixInput } from './mixInputs';
 import { resolveUri } from './projectFiles';
 
 /** The rest of an M4A file's progress is its encoding, which reports none. */
@@ -81,7 +81,7 @@ async function openInput(fileSystem: FileSystem, input: MixInput) {
     return { reader: await openWavReader(fileSystem, path), gain: input.gain };
   } catch (error) {
     throw error instanceof WavFileError
-      ? createUnreadableInputError(input)
+      ? new UnreadableInputError(input.track)
       : error;
   }
 }

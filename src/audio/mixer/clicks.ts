@@ -1,3 +1,4 @@
+import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 import type { Beat } from '../../domain/chords';
 import { CHANNEL_COUNT, convertMsToFrames, SAMPLE_RATE } from '../pcm';
 
@@ -25,17 +26,7 @@ export function findClickIndex(
   clicks: readonly Click[],
   frame: number,
 ): number {
-  let lowIndex = 0;
-  let highIndex = clicks.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (clicks[middleIndex].frame < frame) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return lowIndex;
+  return sortedIndexBy<Pick<Click, 'frame'>>(clicks, { frame }, 'frame');
 }
 
 /** Adds the clicks that overlap `sum`, an interleaved block that begins at `startFrame`. */

@@ -8,13 +8,17 @@ const SEGMENT_FRAME_COUNT = SAMPLE_RATE;
 const MAX_SEGMENT_COUNT = 8;
 
 /** Serves short reads from a least-recently-used cache of segments, and reads one ahead. */
-export function createBufferedReader(source: FrameReader): FrameReader {
+export function createBufferedReader(
+  source: Promise<FrameReader>,
+): FrameReader {
   const segments = new Map<number, Promise<Int16Array>>();
 
   function readSegment(segmentIndex: number): Promise<Int16Array> {
-    const segment = source.readFrames(
-      segmentIndex * SEGMENT_FRAME_COUNT,
-      SEGMENT_FRAME_COUNT,
+    const segment = source.then(reader =>
+      reader.readFrames(
+        segmentIndex * SEGMENT_FRAME_COUNT,
+        SEGMENT_FRAME_COUNT,
+      ),
     );
     segment.catch(() => segments.delete(segmentIndex));
     return segment;

@@ -3,10 +3,7 @@ import { CHANNEL_COUNT } from '../../audio/pcm';
 import { createBufferedReader } from '../../audio/playback/bufferedReader';
 import { openWavReader, type FrameReader } from '../../audio/wav';
 import type { UserError } from '../../domain/errors';
-import {
-  createUnreadableInputError,
-  type MixInput,
-} from '../../jobs/mixInputs';
+import { UnreadableInputError, type MixInput } from '../../jobs/mixInputs';
 import { resolveUri } from '../../jobs/projectFiles';
 import type { FileSystem } from '../../services/fileSystem';
 
@@ -15,15 +12,17 @@ const SILENT_READER: FrameReader = {
     new Int16Array(frameCount * CHANNEL_COUNT),
 };
 
-interface OpenInput {
-  reader: FrameReader;
+interface InputFile extends FrameReader {
+  /** The result of the last attempt to open the file. */
   error: UserError | null;
+  reopenFile(): void;
 }
 
 /** Keeps the files of the current mix open. One that fails to open plays as silence. */
 export interface MixLoader {
   /** Opens the new inputs in the background, and releases those no longer listed. */
   loadInputs(inputs: readonly MixInput[]): MixTrack[];
+  retryFailedInputs(): void;
   /** Returns the error of the first input that failed to open. */
   getError(): UserError | null;
   hasReadableInput(): boolean;
@@ -31,44 +30,47 @@ export interface MixLoader {
 
 export function createMixLoader(
   fileSystem: FileSystem,
-  onOpenFailure: () => void,
+  onOpenSettled: () => void,
 ): MixLoader {
-  let openInputs = new Map<string, OpenInput>();
+  let files = new Map<string, InputFile>();
 
-  function openInput(input: MixInput): OpenInput {
-    const file = openWavReader(
-      fileSystem,
-      resolveUri(fileSystem, input.uri),
-    ).catch(() => {
-      result.error = createUnreadableInputError(input);
-      onOpenFailure();
-      return SILENT_READER;
-    });
-    const result: OpenInput = {
-      reader: createBufferedReader({
-        readFrames: async (startFrame, frameCount) =>
-          (await file).readFrames(startFrame, frameCount),
-      }),
+  function openFile({ track, uri }: MixInput): InputFile {
+    async function openReader(): Promise<FrameReader> {
+      const path = resolveUri(fileSystem, uri);
+      const reader = await openWavReader(fileSystem, path).catch(() => null);
+      file.error = reader === null ? new UnreadableInputError(track) : null;
+      onOpenSettled();
+      return reader ?? SILENT_READER;
+    }
+
+    let bufferedReader = createBufferedReader(openReader());
+    const file: InputFile = {
       error: null,
+      readFrames: (startFrame, frameCount) =>
+        bufferedReader.readFrames(startFrame, frameCount),
+      reopenFile() {
+        bufferedReader = createBufferedReader(openReader());
+      },
     };
-    return result;
+    return file;
   }
 
-  const listErrors = () =>
-    Array.from(openInputs.values(), ({ error }) => error);
+  const listFailedFiles = () =>
+    Array.from(files.values()).filter(({ error }) => error !== null);
 
   return {
     loadInputs(inputs) {
-      const previousInputs = openInputs;
-      openInputs = new Map();
+      const previousFiles = files;
+      files = new Map();
       return inputs.map(input => {
-        const key = input.track?.id ?? input.uri;
-        const opened = previousInputs.get(key) ?? openInput(input);
-        openInputs.set(key, opened);
-        return { reader: opened.reader, gain: input.gain };
+        const file = previousFiles.get(input.uri) ?? openFile(input);
+        files.set(input.uri, file);
+        return { reader: file, gain: input.gain };
       });
     },
-    getError: () => listErrors().find(error => error !== null) ?? null,
-    hasReadableInput: () => listErrors().includes(null),
+    retryFailedInputs: () =>
+      listFailedFiles().forEach(file => file.reopenFile()),
+    getError: () => listFailedFiles()[0]?.error ?? null,
+    hasReadableInput: () => listFailedFiles().length < files.size,
   };
 }

@@ -58,7 +58,7 @@ export function createProjectPlayback(
   let isDisposed = false;
 
   const playheadSaver = createPlayheadSaver(stores, projectId);
-  const mixLoader = createMixLoader(fileSystem, handleOpenFailure);
+  const mixLoader = createMixLoader(fileSystem, handleOpenSettled);
   const selectSettings = createSettingsSelector(mixLoader);
   let settings = selectSettings(getProject(), getContent(), getSpeed());
 
@@ -83,7 +83,7 @@ export function createProjectPlayback(
       playbackError = toUserError(
         error,
         'Playback stopped',
-        "The audio couldn't be played. Tap Play to try again.",
+        'The audio couldn’t be played. Tap Play to try again.',
       );
       applyEdits();
     },
@@ -125,7 +125,7 @@ export function createProjectPlayback(
     });
   }
 
-  function handleOpenFailure() {
+  function handleOpenSettled() {
     if (isDisposed) {
       return;
     }
@@ -138,9 +138,8 @@ export function createProjectPlayback(
   function play() {
     playbackError = null;
     applyEdits();
-    if (mixLoader.hasReadableInput()) {
-      transport.play();
-    }
+    mixLoader.retryFailedInputs();
+    transport.play();
   }
 
   return {
