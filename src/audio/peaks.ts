@@ -1,13 +1,12 @@
 import { range, round } from 'es-toolkit';
 import type { FileSystem } from '../services/fileSystem';
-import { CHANNEL_COUNT, SAMPLE_RATE } from './pcm';
+import { CHANNEL_COUNT, INT16_FULL_SCALE, SAMPLE_RATE } from './pcm';
 
 export const PEAKS_PER_SECOND = 50;
 export const FRAMES_PER_PEAK = SAMPLE_RATE / PEAKS_PER_SECOND;
 
 const MAX_PEAK = 255;
 const PREVIEW_LEVEL_COUNT = 12;
-const INT16_FULL_SCALE = 32768;
 /** Keeps the noise of a near-silent recording from being drawn at full height. */
 const MIN_REFERENCE_RMS = 0.003;
 /** Odd, so that the measured samples alternate between the channels. */

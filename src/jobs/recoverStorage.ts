@@ -1,3 +1,4 @@
+import { getPickedFileDirectory } from '../services/mediaPicker';
 import { getDownloadDirectory } from '../services/modelSource';
 import { deleteModelFile, hasModelSize } from './detailModels';
 import type { JobContext } from './job';
@@ -35,6 +36,7 @@ export async function recoverStorage(context: JobContext): Promise<void> {
   await Promise.allSettled([
     fileSystem.removePath(`${fileSystem.cacheDirectory}/${EXPORTS_URI}`),
     fileSystem.removePath(getDownloadDirectory(fileSystem)),
+    fileSystem.removePath(getPickedFileDirectory(fileSystem)),
     removeOrphans(
       PROJECTS_URI,
       repository.listProjectIds().then(ids => ids.map(getProjectDirectoryUri)),

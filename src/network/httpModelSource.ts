@@ -11,14 +11,12 @@ import { sendGetRequest } from './sendGetRequest';
 /** React Native buffers a whole response as base64, so a model arrives in ranges. */
 export const RANGE_SIZE_BYTES = 2_000_000;
 
-const STALL_TIMEOUT_MS = 20_000;
 const HTTP_PARTIAL_CONTENT = 206;
 
 /** `hostUrl` is the absolute URL of the directory that holds `manifest.json`. */
 export function createHttpModelSource(
   hostUrl: string,
   fileSystem: FileSystem,
-  stallTimeoutMs = STALL_TIMEOUT_MS,
 ): ModelSource {
   let latestManifest: ManifestEntry[] | null = null;
 
@@ -28,7 +26,6 @@ export function createHttpModelSource(
       {
         // A cached manifest would hide a lost connection, and could hold an old hash.
         headers: { 'Cache-Control': 'no-cache' },
-        stallTimeoutMs,
         signal,
       },
     );
@@ -50,7 +47,6 @@ export function createHttpModelSource(
       const { status, data } = await sendGetRequest<ArrayBuffer>(url, {
         headers: { Range: `bytes=${start}-${end - 1}` },
         responseType: 'arraybuffer',
-        stallTimeoutMs,
         signal,
         onBytesReceived: reportProgress,
       });

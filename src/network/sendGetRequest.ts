@@ -3,10 +3,11 @@ import { debounce } from 'es-toolkit';
 import { throwIfAborted, UserError } from '../domain/errors';
 import { OfflineError } from '../domain/offlineError';
 
+/** A request fails when no byte arrives for this long. A slow one continues. */
+const STALL_TIMEOUT_MS = 20_000;
+
 interface GetOptions
   extends Pick<AxiosRequestConfig, 'headers' | 'responseType'> {
-  /** The request fails when no byte arrives for this long. A slow one continues. */
-  stallTimeoutMs: number;
   signal?: AbortSignal;
   onBytesReceived?(byteCount: number): void;
 }
@@ -15,7 +16,6 @@ interface GetOptions
 export async function sendGetRequest<T>(
   url: string,
   {
-    stallTimeoutMs,
     signal = new AbortController().signal,
     onBytesReceived,
     ...config
@@ -24,7 +24,7 @@ export async function sendGetRequest<T>(
   throwIfAborted(signal);
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
-  const restartStallTimer = debounce(abortRequest, stallTimeoutMs, {
+  const restartStallTimer = debounce(abortRequest, STALL_TIMEOUT_MS, {
     signal: controller.signal,
   });
   signal.addEventListener('abort', abortRequest);

@@ -31,7 +31,7 @@ type JobKey = Pick<Job, 'kind' | 'projectId' | 'trackId'>;
 export interface RunnerControl {
   signal: AbortSignal;
   onProgress(progress: number, trackLevels?: TrackLevels): void;
-  /** Resolves once every earlier model job has ended. Call it before running a model. */
+  /** Resolves once every earlier job in the same queue has ended. */
   waitForQueue(): Promise<void>;
 }
 
@@ -104,9 +104,9 @@ export function createJobRunner(
       return false;
     }
 
-    const earlierJobs = isModelJob(key)
-      ? getJobs().filter(job => isModelJob(job) && job.status !== 'failed')
-      : [];
+    const earlierJobs = getJobs().filter(
+      job => getQueueName(job) === getQueueName(key) && job.status !== 'failed',
+    );
     const job = createJob(key, earlierJobs.length > 0 ? 'waiting' : 'running');
     const controller = new AbortController();
     let resolveCompletion: () => void = noop;
@@ -189,8 +189,9 @@ function createJob(key: JobKey, status: Job['status']): Job {
   };
 }
 
-function isModelJob({ kind }: JobKey): boolean {
-  return kind !== 'export';
+/** Model jobs share the phone's memory, and exports share their output directory. */
+function getQueueName({ kind }: JobKey): 'model' | 'export' {
+  return kind === 'export' ? 'export' : 'model';
 }
 
 function estimateRemainingMs(

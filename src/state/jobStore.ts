@@ -9,6 +9,7 @@ import { importMedia } from '../jobs/importMedia';
 import type { JobContext, JobControl } from '../jobs/job';
 import { INTERRUPTED_STATE } from '../jobs/separationState';
 import type { PickedFile } from '../services/mediaPicker';
+import { deduplicateCall } from './deduplicateCall';
 import { createJobRunner, type Job } from './jobRunner';
 import { findProject } from './libraryStore';
 import { createModelJobs, type ModelJobStores } from './modelJobs';
@@ -108,6 +109,7 @@ export function createJobStore(
         runProjectJob(
           { kind: 'export', projectId: request.projectId, trackId: null },
           async control => {
+            await control.waitForQueue();
             await autosave.getState().flushEdits();
             await exportAudio(context, request, control);
           },
@@ -155,17 +157,4 @@ export function createJobStore(
         }),
     };
   });
-}
-
-/** Returns the pending call for `key`, or else starts one. */
-function deduplicateCall<T>(
-  pendingCalls: Map<string, Promise<T>>,
-  key: string,
-  startCall: () => Promise<T>,
-): Promise<T> {
-  const call =
-    pendingCalls.get(key) ??
-    startCall().finally(() => pendingCalls.delete(key));
-  pendingCalls.set(key, call);
-  return call;
 }

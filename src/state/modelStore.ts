@@ -27,8 +27,8 @@ export interface ModelState {
   /** By model ID. A finished or cancelled download has no entry. */
   downloads: Record<string, Download>;
   refreshManifest(): Promise<void>;
-  /** Resolves to whether it succeeded, and to false if the model is already downloading. */
-  downloadModel(modelId: string): Promise<boolean>;
+  /** Fetches the manifest first if it lists no model for `kind`. Ignores a double tap. */
+  downloadModel(kind: SplittableKind): Promise<void>;
   cancelDownload(modelId: string): void;
   /** The tracks that the model made stay. Rejects with UserError. */
   deleteModel(modelId: string): Promise<void>;
@@ -40,6 +40,7 @@ export interface ModelState {
 export async function loadModelStore(context: JobContext) {
   const { services, repository } = context;
   const controllers = new Map<string, AbortController>();
+  let manifestRequest = Promise.resolve();
   let storedModels = await repository.listDetailModels();
 
   async function readStoredModels() {
@@ -70,61 +71,78 @@ export async function loadModelStore(context: JobContext) {
       setDownload(modelId, error && { progress: 0, error });
     }
 
+    function setManifestError(manifestError: UserError) {
+      set({ manifestStatus: 'failed', manifestError });
+    }
+
+    async function fetchManifest() {
+      set({ manifestStatus: 'checking', manifestError: null });
+      try {
+        await detectFullDisk(services.fileSystem, () =>
+          refreshManifest(context),
+        );
+        await readStoredModels();
+        set({ manifestStatus: 'ready', models: getModels() });
+      } catch (error) {
+        setManifestError(
+          toUserError(
+            error,
+            'The list of models couldn’t be loaded',
+            'Try again later.',
+          ),
+        );
+      }
+    }
+
+    async function runDownload(modelId: string) {
+      const controller = new AbortController();
+      const onProgress = (progress: number) =>
+        setDownload(modelId, { progress, error: null });
+      controllers.set(modelId, controller);
+      onProgress(0);
+
+      try {
+        await downloadModel(context, modelId, {
+          signal: controller.signal,
+          onProgress,
+        });
+        set({ manifestStatus: 'ready', manifestError: null });
+        await endDownload(modelId, null);
+      } catch (error) {
+        await endDownload(
+          modelId,
+          error instanceof CancellationError
+            ? null
+            : toUserError(error, 'Download failed', 'Try again.'),
+        );
+      }
+    }
+
     return {
       models: storedModels,
       manifestStatus: 'idle',
       manifestError: null,
       downloads: {},
 
-      async refreshManifest() {
-        if (get().manifestStatus === 'checking') {
-          return;
+      refreshManifest() {
+        if (get().manifestStatus !== 'checking') {
+          manifestRequest = fetchManifest();
         }
-        set({ manifestStatus: 'checking', manifestError: null });
-        try {
-          await detectFullDisk(services.fileSystem, () =>
-            refreshManifest(context),
-          );
-          await readStoredModels();
-          set({ manifestStatus: 'ready', models: getModels() });
-        } catch (error) {
-          set({
-            manifestStatus: 'failed',
-            manifestError: toUserError(
-              error,
-              'The list of models couldn’t be loaded',
-              'Try again later.',
-            ),
-          });
-        }
+        return manifestRequest;
       },
 
-      async downloadModel(modelId) {
-        if (controllers.has(modelId)) {
-          return false;
+      async downloadModel(kind) {
+        if (findModel(get(), kind) === undefined) {
+          await get().refreshManifest();
         }
-        const controller = new AbortController();
-        const onProgress = (progress: number) =>
-          setDownload(modelId, { progress, error: null });
-        controllers.set(modelId, controller);
-        onProgress(0);
-
-        try {
-          await downloadModel(context, modelId, {
-            signal: controller.signal,
-            onProgress,
-          });
-          set({ manifestStatus: 'ready', manifestError: null });
-          await endDownload(modelId, null);
-          return true;
-        } catch (error) {
-          await endDownload(
-            modelId,
-            error instanceof CancellationError
-              ? null
-              : toUserError(error, 'Download failed', 'Try again.'),
+        const model = findModel(get(), kind);
+        if (model === undefined) {
+          setManifestError(
+            get().manifestError ??
+              new UserError('This model isn’t available', 'Try again later.'),
           );
-          return false;
+        } else if (model.status === 'absent' || model.status === 'failed') {
+          await runDownload(model.id);
         }
       },
 

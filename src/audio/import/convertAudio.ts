@@ -1,5 +1,5 @@
 import type { DecodedAudio } from '../../services/audioDecoder';
-import { CHANNEL_COUNT, SAMPLE_RATE } from '../pcm';
+import { CHANNEL_COUNT, quantizeSamples, SAMPLE_RATE } from '../pcm';
 import { FRAMES_PER_PEAK } from '../peaks';
 import { downmixChannels } from './downmix';
 import { createResampler } from './resampler';
@@ -26,7 +26,7 @@ export function createAudioConverter({
   const rateRatio = sampleRate / SAMPLE_RATE;
   const frameCount = Math.max(Math.round(channels[0].length / rateRatio), 1);
   const frameCost =
-    CHANNEL_COUNT * (resampler.tapCount + QUANTIZE_COST) +
+    CHANNEL_COUNT * (resampler.sampleCost + QUANTIZE_COST) +
     (channels.length > CHANNEL_COUNT
       ? channels.length * rateRatio * DOWNMIX_COST
       : 0);
@@ -47,11 +47,7 @@ export function createAudioConverter({
       const [left, right = left] = downmixChannels(inputs).map(input =>
         resampler.resampleRange(input, startFrame, blockFrameCount),
       );
-
-      const samples = new Int16Array(blockFrameCount * CHANNEL_COUNT);
-      quantizeChannel(left, samples, 0);
-      quantizeChannel(right, samples, 1);
-      return samples;
+      return quantizeSamples({ left, right });
     },
   };
 }
@@ -69,25 +65,4 @@ function sliceWithPadding(
     firstFrame - startFrame,
   );
   return slice;
-}
-
-/** Writes `channel` into interleaved `output`. A 16-bit source is reproduced exactly. */
-function quantizeChannel(
-  channel: Float32Array,
-  output: Int16Array,
-  channelIndex: number,
-): void {
-  const frameCount = channel.length;
-  const stride = CHANNEL_COUNT;
-  for (let frame = 0; frame < frameCount; frame++) {
-    const sample = channel[frame] * 32768;
-    // Clamps and rounds with no function call. The store truncates toward zero.
-    if (sample >= 0) {
-      output[frame * stride + channelIndex] =
-        sample > 32767 ? 32767 : sample + 0.5;
-    } else {
-      output[frame * stride + channelIndex] =
-        sample < -32768 ? -32768 : sample - 0.5;
-    }
-  }
 }

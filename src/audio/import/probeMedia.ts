@@ -48,7 +48,8 @@ export async function probeMedia(
     mediaType: 'audio',
     sizeBytes: file.sizeBytes,
     headerDurationMs,
-    decodeFailureCause: 'damaged',
+    // The phone's FFmpeg build may lack the demuxer for raw AAC.
+    decodeFailureCause: container === 'aac' ? 'unsupported' : 'damaged',
     ...(container === 'mp4' ? await probeMp4(file) : {}),
   };
 }

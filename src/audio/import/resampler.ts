@@ -11,11 +11,15 @@ const DOWNSAMPLING_LENGTH = 14.5;
 const UPSAMPLING_LENGTH = 24;
 /** Shape of the hyperbolic cosine window, for about 60 dB of rejection. */
 const WINDOW_BETA = 5.5;
+/** The cutoff as a fraction of the input's Nyquist frequency, above which images would be audible. */
+const UPSAMPLING_BANDWIDTH = 0.94;
+const MAX_REGULAR_PHASE_COUNT = 441;
+const KERNEL_COST_PER_TAP = 10;
 
 /** A polyphase windowed-sinc converter from one sample rate to SAMPLE_RATE. */
 export interface Resampler {
-  /** Multiplications per output sample. */
-  tapCount: number;
+  /** Array accesses, or their equivalent in time, per output sample. */
+  sampleCost: number;
   /** Returns the input frames that an output range depends on. They can lie outside the file. */
   getInputRange(
     startFrame: number,
@@ -30,7 +34,7 @@ export interface Resampler {
 }
 
 const IDENTITY_RESAMPLER: Resampler = {
-  tapCount: 0,
+  sampleCost: 0,
   getInputRange: (startFrame, frameCount) => ({ startFrame, frameCount }),
   resampleRange: input => input,
 };
@@ -44,8 +48,10 @@ export function createResampler(inputRate: number): Resampler {
   const divisor = getGreatestCommonDivisor(inputRate, SAMPLE_RATE);
   const phaseCount = SAMPLE_RATE / divisor;
   const inputStride = inputRate / divisor;
-  const bandwidth = Math.min(SAMPLE_RATE / inputRate, 1);
-  const length = bandwidth < 1 ? DOWNSAMPLING_LENGTH : UPSAMPLING_LENGTH;
+  const [bandwidth, length] =
+    inputRate > SAMPLE_RATE
+      ? [SAMPLE_RATE / inputRate, DOWNSAMPLING_LENGTH]
+      : [UPSAMPLING_BANDWIDTH, UPSAMPLING_LENGTH];
   const tapCount =
     Math.round(length / bandwidth / TAP_GROUP_SIZE) * TAP_GROUP_SIZE;
   const getKernel = memoize((phase: number) =>
@@ -55,7 +61,10 @@ export function createResampler(inputRate: number): Resampler {
     Math.floor((frame * inputStride) / phaseCount) - tapCount / 2 + 1;
 
   return {
-    tapCount,
+    // An irregular rate, such as 44,056 Hz, needs a new kernel for nearly every sample.
+    sampleCost:
+      tapCount *
+      (phaseCount > MAX_REGULAR_PHASE_COUNT ? KERNEL_COST_PER_TAP : 1),
 
     getInputRange: (startFrame, frameCount) => ({
       startFrame: getFirstInputFrame(startFrame),

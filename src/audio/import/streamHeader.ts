@@ -1,11 +1,14 @@
 /* eslint-disable no-bitwise -- FLAC packs its header fields into bits. */
 import type { BinaryFile, ByteRange } from './binaryFile';
+import { UnreadableFileError } from './unreadableFileError';
 
 const VORBIS_HEADER_TAG = '\x01vorbis';
 const OGG_PAGE_TAG = 'OggS\x00';
 const OGG_PAGE_HEADER_SIZE = 27;
 const MAX_OGG_PAGE_SIZE = 65307;
 const FLOAT80_EXPONENT_BIAS = 16383;
+/** PCM, ADPCM, float, A-law, µ-law, IMA ADPCM and extensible. */
+const DECODABLE_WAV_FORMAT_TAGS = [1, 2, 3, 6, 7, 0x11, 0xfffe];
 
 export interface StreamFormat {
   sampleRate: number;
@@ -29,10 +32,15 @@ const MAX_FIELD_OFFSET = 24;
 const HEADER_LAYOUTS: Partial<Record<string, HeaderLayout>> = {
   wav: {
     tag: 'fmt ',
-    parseFormat: view => ({
-      channelCount: view.getUint16(10, true),
-      sampleRate: view.getUint32(12, true),
-    }),
+    parseFormat(view) {
+      if (!DECODABLE_WAV_FORMAT_TAGS.includes(view.getUint16(8, true))) {
+        throw new UnreadableFileError('unsupportedCodec');
+      }
+      return {
+        channelCount: view.getUint16(10, true),
+        sampleRate: view.getUint32(12, true),
+      };
+    },
   },
   aiff: {
     tag: 'COMM',

@@ -7,7 +7,7 @@ const CAUSE_DETAILS = {
   unsupported:
     'It is in an unsupported format. Use MP3, M4A, WAV, AIFF, FLAC, Ogg, MP4 or MOV.',
   unsupportedCodec:
-    'Its audio is in an unsupported format. Save it again with AAC audio.',
+    'Its audio is in an unsupported format. Convert it to MP3 or AAC.',
   damaged: 'It is damaged or incomplete.',
 };
 

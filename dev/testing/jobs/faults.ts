@@ -1,0 +1,96 @@
+import type { TestServices } from '../testServices';
+
+/** `failure` rejects one write, `fullDisk` that write and all later ones, and `kill` ends the app. */
+export const FAULT_KINDS = ['failure', 'fullDisk', 'kill'] as const;
+
+export type FaultKind = (typeof FAULT_KINDS)[number];
+
+type Method = (...parameters: unknown[]) => Promise<unknown>;
+
+const FILE_WRITE_METHODS = [
+  'makeDirectory',
+  'copyFile',
+  'movePath',
+  'removePath',
+  'writeFile',
+  'appendBytes',
+  'writeBytes',
+];
+
+/**
+ * Injects a fault at the file or database write with the index `writeIndex`, counted
+ * from now. If that write has bytes, half of them reach the file first.
+ */
+export function injectFault(
+  services: TestServices,
+  kind: FaultKind,
+  writeIndex: number,
+) {
+  let writeCount = 0;
+  let resolveKill: () => void;
+  const kill = new Promise<void>(resolve => (resolveKill = resolve));
+
+  async function raiseFault(): Promise<never> {
+    if (kind === 'kill') {
+      await services.killApp();
+      resolveKill();
+      return new Promise(() => {});
+    }
+    if (kind === 'fullDisk') {
+      services.device.freeBytes = 0;
+    }
+    throw new Error(`injected ${kind} at writeIndex ${writeIndex}`);
+  }
+
+  function interceptWrites(service: object, methodName: string) {
+    const write: Method = Reflect.get(service, methodName);
+    const interceptedWrite: Method = async (...parameters) => {
+      if (kind === 'fullDisk' && methodName === 'removePath') {
+        return write(...parameters);
+      }
+      const index = writeCount++;
+      if (index === writeIndex && parameters.some(ArrayBuffer.isView)) {
+        await write(...parameters.map(truncateBytes));
+      }
+      const isFaulty =
+        kind === 'fullDisk' ? index >= writeIndex : index === writeIndex;
+      return isFaulty ? raiseFault() : write(...parameters);
+    };
+    Reflect.set(service, methodName, interceptedWrite);
+  }
+
+  FILE_WRITE_METHODS.forEach(name =>
+    interceptWrites(services.fileSystem, name),
+  );
+  interceptWrites(services.database, 'executeTransaction');
+  return {
+    waitForKill: () => kill,
+    hasOccurred: () => writeCount > writeIndex,
+  };
+}
+
+function truncateBytes(parameter: unknown): unknown {
+  return ArrayBuffer.isView(parameter)
+    ? new Uint8Array(
+        parameter.buffer,
+        parameter.byteOffset,
+        Math.floor(parameter.byteLength / 2),
+      )
+    : parameter;
+}
+
+/** Holds every append, and so every job that writes audio, until `resumeWrites` is called. */
+export function pauseWrites({ fileSystem }: TestServices) {
+  const { appendBytes } = fileSystem;
+  let resumeWrites!: () => void;
+  let resolvePause: () => void;
+  const resumption = new Promise<void>(resolve => (resumeWrites = resolve));
+  const pause = new Promise<void>(resolve => (resolvePause = resolve));
+
+  fileSystem.appendBytes = async (path, bytes) => {
+    resolvePause();
+    await resumption;
+    return appendBytes(path, bytes);
+  };
+  return { waitForPause: () => pause, resumeWrites };
+}

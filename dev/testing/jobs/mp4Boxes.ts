@@ -1,0 +1,41 @@
+import type { Mp4Track } from '../../../src/audio/import/mp4Header';
+
+export function createBox(
+  type: string,
+  ...bodyParts: (Uint8Array | string)[]
+): Buffer {
+  const box = Buffer.concat([
+    Buffer.alloc(4),
+    ...[type, ...bodyParts].map(part => Buffer.from(part)),
+  ]);
+  box.writeUInt32BE(box.length);
+  return box;
+}
+
+/** Returns the box structure of an MP4 or MOV file that has no decodable samples. */
+export function createMp4File(
+  tracks: readonly Mp4Track[],
+  { brand = 'isom', mediaBox = createBox('mdat', Buffer.alloc(100)) } = {},
+): Buffer {
+  return Buffer.concat([
+    createBox('ftyp', brand, Buffer.alloc(4)),
+    mediaBox,
+    createBox('moov', ...tracks.map(createTrackBox)),
+  ]);
+}
+
+function createTrackBox({ handler, codec }: Mp4Track): Buffer {
+  const sampleDescription = createBox(
+    'stsd',
+    Buffer.alloc(8),
+    createBox(codec),
+  );
+  return createBox(
+    'trak',
+    createBox(
+      'mdia',
+      createBox('hdlr', Buffer.alloc(8), handler),
+      createBox('minf', createBox('stbl', sampleDescription)),
+    ),
+  );
+}

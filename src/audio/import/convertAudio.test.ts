@@ -1,0 +1,106 @@
+import { range } from 'es-toolkit';
+import {
+  createSine,
+  measureToneLevel,
+  sliceSignal,
+} from '../../../dev/testing';
+import { measureEnergy, measureErrorDb } from '../../../dev/testing/jobs';
+import { INT16_FULL_SCALE, SAMPLE_RATE } from '../pcm';
+import { createAudioConverter } from './convertAudio';
+
+function convertChannels(channels, sampleRate = SAMPLE_RATE) {
+  const { blockCount, convertBlock } = createAudioConverter({
+    sampleRate,
+    channels,
+  });
+  const samples = Float32Array.from(
+    range(blockCount).flatMap(index => Array.from(convertBlock(index))),
+    sample => sample / INT16_FULL_SCALE,
+  );
+  return {
+    left: samples.filter((_, index) => index % 2 === 0),
+    right: samples.filter((_, index) => index % 2 === 1),
+  };
+}
+
+const trimEdges = signal => sliceSignal(signal, 10, 990);
+
+test('reproduces 16-bit stereo exactly', () => {
+  const left = Float32Array.of(-1, 32767 / 32768, 1 / 32768);
+  const right = Float32Array.of(0.5, -0.25, 0);
+
+  expect(convertChannels([left, right])).toEqual({ left, right });
+});
+
+test('clips samples beyond full scale', () => {
+  const { left } = convertChannels([Float32Array.of(1.4, -1.4)]);
+
+  expect(left).toEqual(Float32Array.of(32767 / 32768, -1));
+});
+
+test('copies mono to both channels', () => {
+  const mono = Float32Array.of(0.5, -0.25);
+
+  expect(convertChannels([mono])).toEqual({ left: mono, right: mono });
+});
+
+test.each([
+  [8000, 2500],
+  [11025, 3500],
+  [22050, 7000],
+  [32000, 10000],
+  [44056, 10000],
+  [48000, 1000],
+  [48000, 15000],
+  [88200, 15000],
+  [96000, 15000],
+  [192000, 15000],
+])(
+  'from %d Hz, a %d Hz sine has an error below -55 dB',
+  (sampleRate, frequency) => {
+    const { left } = convertChannels(
+      [createSine({ frequency, sampleRate })],
+      sampleRate,
+    );
+
+    expect(left).toHaveLength(SAMPLE_RATE);
+    expect(
+      measureErrorDb(trimEdges(left), trimEdges(createSine({ frequency }))),
+    ).toBeLessThan(-55);
+  },
+);
+
+test('ultrasound does not alias into the audible band', () => {
+  const ultrasound = createSine({ frequency: 35000, sampleRate: 96000 });
+
+  const { left } = convertChannels([ultrasound], 96000);
+
+  expect(
+    measureEnergy(trimEdges(left)) / measureEnergy(createSine()),
+  ).toBeLessThan(1e-6);
+});
+
+test('5.1 keeps the centre on both sides and each surround on its own', () => {
+  const frequencies = [200, 300, 400, 50, 600, 700];
+  const listAudibleTones = signal =>
+    frequencies.filter(frequency => measureToneLevel(signal, frequency) > 0.1);
+
+  const { left, right } = convertChannels(
+    frequencies.map(frequency => createSine({ frequency })),
+  );
+
+  expect(listAudibleTones(left)).toEqual([200, 400, 600]);
+  expect(listAudibleTones(right)).toEqual([300, 400, 700]);
+});
+
+test.each([3, 4, 5, 6, 7, 8, 12])(
+  '%d identical channels keep their level',
+  channelCount => {
+    const channel = Float32Array.of(0.75);
+
+    expect(convertChannels(Array(channelCount).fill(channel))).toEqual({
+      left: channel,
+      right: channel,
+    });
+  },
+);

@@ -1,0 +1,225 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import {
+  createJobControl,
+  createSineWav,
+  createTestServices,
+  detectAudibleKinds,
+  listFiles,
+  readWavChannel,
+  registerCleanup,
+  seedSeparatedProject,
+  writePickedFile,
+} from '../../dev/testing';
+import { listStoredFiles, pauseWrites } from '../../dev/testing/jobs';
+import { UserError } from '../domain/errors';
+import { getMixtureUri, resolveUri } from '../jobs/projectFiles';
+import { loadStores } from './stores';
+
+let services;
+let stores;
+let projectId;
+let tracks;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  ({ tracks } = await seedSeparatedProject(services, { durationMs: 1000 }));
+  projectId = tracks[0].projectId;
+  stores = await loadStores(services);
+  await stores.project.getState().openProject(projectId);
+});
+
+const getJobState = () => stores.jobs.getState();
+const pickFile = () =>
+  writePickedFile(services.fileSystem, 'song.wav', createSineWav());
+const importFile = file => getJobState().importFile(file, createJobControl());
+const deleteProject = () => getJobState().deleteProject(projectId);
+const separateProject = () => getJobState().separateProject(projectId);
+const exportMix = () =>
+  getJobState().exportProject({
+    projectId,
+    trackIds: [],
+    mixdown: true,
+    loopOnly: false,
+    format: 'wav',
+  });
+
+async function expectProjectDeleted() {
+  expect(stores.library.getState().projects).toEqual([]);
+  expect(stores.project.getState().status).toBe('closed');
+  expect(getJobState().jobs).toEqual([]);
+  expect(await stores.context.repository.listProjects()).toEqual([]);
+  expect(await listStoredFiles(stores.context)).toEqual([]);
+  expect(await listFiles(services.fileSystem.cacheDirectory)).toEqual([]);
+}
+
+describe('importFile', () => {
+  test('adds the project to the top of the library, in the default chord mode', async () => {
+    stores.settings.getState().updateSettings({ chordMode: 'numbers' });
+
+    const { id } = await importFile(await pickFile());
+
+    expect(stores.library.getState().projects[0]).toMatchObject({
+      id,
+      chordMode: 'numbers',
+    });
+  });
+
+  test('a double tap imports once', async () => {
+    const file = await pickFile();
+
+    const [first, second] = await Promise.all([
+      importFile(file),
+      importFile(file),
+    ]);
+
+    expect(second).toBe(first);
+  });
+
+  test('reports an unexpected error as a UserError', async () => {
+    const file = {
+      name: 'song.wav',
+      path: `${services.fileSystem.cacheDirectory}/missing.wav`,
+    };
+
+    await expect(importFile(file)).rejects.toThrow(UserError);
+  });
+});
+
+describe('exportProject', () => {
+  test('includes an edit that autosave has not stored yet', async () => {
+    stores.project.getState().editTracks({ [tracks[2].id]: { solo: true } });
+
+    await exportMix();
+
+    const [path] = services.shareSheet.sharedFiles[0].paths;
+    expect(
+      detectAudibleKinds(await readWavChannel(services.fileSystem, path)),
+    ).toEqual(['bass']);
+  });
+
+  test('a double tap shares once', async () => {
+    await Promise.all([exportMix(), exportMix()]);
+
+    expect(services.shareSheet.sharedFiles).toHaveLength(1);
+  });
+
+  test('does not wait for a model job', async () => {
+    services.modelRuntime.loadBundledModel = () => new Promise(() => {});
+    getJobState().analyzeProject(projectId);
+
+    expect(await exportMix()).toBe(true);
+  });
+});
+
+describe('deleteProject', () => {
+  test('removes the project with its tracks and exported files', async () => {
+    await exportMix();
+
+    await deleteProject();
+
+    await expectProjectDeleted();
+  });
+
+  test('leaves another project’s files', async () => {
+    const { project } = await seedSeparatedProject(services, {
+      durationMs: 100,
+    });
+    const otherFiles = (await listStoredFiles(stores.context)).filter(uri =>
+      uri.includes(project.id),
+    );
+
+    await deleteProject();
+
+    expect(await listStoredFiles(stores.context)).toEqual(otherFiles);
+  });
+
+  test('accepts a double tap', async () => {
+    await Promise.all([deleteProject(), deleteProject()]);
+
+    await expectProjectDeleted();
+  });
+
+  test('stops playback', async () => {
+    stores.playback.getState().play();
+    await services.audioOutput.advanceTime(200);
+
+    await deleteProject();
+
+    expect(stores.playback.getState()).toMatchObject({
+      isPlaying: false,
+      error: null,
+    });
+    await expectProjectDeleted();
+  });
+
+  test.each([
+    ['a separation', separateProject],
+    ['an export', exportMix],
+  ])('cancels %s', async (_name, startJob) => {
+    const { waitForPause, resumeWrites } = pauseWrites(services);
+    const job = startJob();
+    await waitForPause();
+
+    const deletion = deleteProject();
+    resumeWrites();
+    await deletion;
+
+    expect(await job).toBe(false);
+    await expectProjectDeleted();
+  });
+
+  test('refuses a job that is started during the deletion', async () => {
+    const deletion = deleteProject();
+
+    expect(await separateProject()).toBe(false);
+
+    await deletion;
+    await expectProjectDeleted();
+  });
+
+  test('frees space for the transaction on a full disk', async () => {
+    const { fileSystem, database, device } = services;
+    const { executeTransaction } = database;
+    device.freeBytes = 0;
+    database.executeTransaction = async statements =>
+      (await fileSystem.exists(
+        resolveUri(fileSystem, getMixtureUri(projectId)),
+      ))
+        ? Promise.reject(new Error('database or disk is full'))
+        : executeTransaction(statements);
+
+    await deleteProject();
+
+    await expectProjectDeleted();
+  });
+});
+
+test('the only network requests are GETs of the manifest and of a requested model', async () => {
+  // These channels report every HTTP request of the process, to any host.
+  const requests = [];
+  const recordRequest = ({ request }) => requests.push(request);
+  for (const channelName of [
+    'http.client.request.start',
+    'undici:request:create',
+  ]) {
+    subscribe(channelName, recordRequest);
+    registerCleanup(() => unsubscribe(channelName, recordRequest));
+  }
+
+  await importFile(await pickFile());
+  await separateProject();
+  await exportMix();
+  expect(requests).toEqual([]);
+
+  await stores.models.getState().downloadModel('vocals');
+  expect(
+    await getJobState().splitTrack(stores.project.getState().tracks[0]),
+  ).toBe(true);
+
+  expect([
+    ...new Set(requests.map(({ method, path }) => `${method} ${path}`)),
+  ]).toEqual([
+    'GET /manifest.json',
+    expect.stringMatching(/^GET \/vocals-[\w-]+\.tflite$/),
+  ]);
+});
