@@ -150,6 +150,7 @@ test('detail tracks play in place of their parent while they are shown', async (
 
   await seedDetailSplit(playback.services, playback.findTrack('guitar'));
   await playback.stores.project.getState().reloadResults(playback.projectId);
+  playback.editTrack('guitar', { showDetail: true });
   const detailKinds = await renderGuitarKinds();
   playback.editTrack('guitar', { showDetail: false });
 

@@ -1,7 +1,7 @@
 import { renderBlock, type Mix, type MixerState } from '../mixer/mixer';
 import { SAMPLE_RATE, type FrameRange, type StereoSamples } from '../pcm';
 
-/** Without a JIT, 13 tracks of this length take about 20 ms to mix. */
+/** Short enough that mixing 13 tracks without a JIT holds the JS thread for under 50 ms. */
 export const EXPORT_BLOCK_FRAME_COUNT = SAMPLE_RATE / 4;
 
 /** Mixes `range` block by block. Each block reads from disk, which yields the JS thread. */

@@ -1,6 +1,12 @@
-import { chunk } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import { CHANNEL_COUNT, INT16_FULL_SCALE } from '../pcm';
 import type { FrameReader } from '../wav';
+
+/**
+ * Without a JIT, a pass over the sum costs as much as three inputs, so the six base
+ * tracks are added in one pass and all 13 tracks in two.
+ */
+const INPUTS_PER_PASS = 7;
 
 export interface MixTrack {
   reader: FrameReader;
@@ -27,32 +33,27 @@ export async function sumTracks(
       })),
   );
   const sum = new Float32Array(frameCount * CHANNEL_COUNT);
-  for (const group of chunk(inputs, 3)) {
-    if (group.length === 3) {
-      addThreeInputs(sum, group);
-    } else {
-      group.forEach(input => addInput(sum, input));
-    }
-  }
+  chunk(inputs, INPUTS_PER_PASS).forEach(group => addInputs(sum, group));
   return sum;
 }
 
-function addInput(sum: Float32Array, { samples, scale }: ScaledSamples) {
-  const sampleCount = sum.length;
-  for (let index = 0; index < sampleCount; index++) {
-    sum[index] += samples[index] * scale;
-  }
-}
-
-/** Without a JIT, one pass over three inputs is about twice as fast as three passes. */
-function addThreeInputs(sum: Float32Array, inputs: ScaledSamples[]) {
-  const [samplesA, samplesB, samplesC] = inputs.map(({ samples }) => samples);
-  const [scaleA, scaleB, scaleC] = inputs.map(({ scale }) => scale);
+/** Adds up to INPUTS_PER_PASS inputs. The absent ones get a scale of 0. */
+function addInputs(sum: Float32Array, inputs: ScaledSamples[]) {
+  const paddedInputs = range(INPUTS_PER_PASS).map(
+    index => inputs[index] ?? { samples: inputs[0].samples, scale: 0 },
+  );
+  const [a, b, c, d, e, f, g] = paddedInputs.map(({ samples }) => samples);
+  const [scaleA, scaleB, scaleC, scaleD, scaleE, scaleF, scaleG] =
+    paddedInputs.map(({ scale }) => scale);
   const sampleCount = sum.length;
   for (let index = 0; index < sampleCount; index++) {
     sum[index] +=
-      samplesA[index] * scaleA +
-      samplesB[index] * scaleB +
-      samplesC[index] * scaleC;
+      a[index] * scaleA +
+      b[index] * scaleB +
+      c[index] * scaleC +
+      d[index] * scaleD +
+      e[index] * scaleE +
+      f[index] * scaleF +
+      g[index] * scaleG;
   }
 }

@@ -12,6 +12,8 @@ import { getPitchRatio } from '../../audio/playback/rate';
 
 /** The stretcher's 30 ms search interval and two 20 ms windows. */
 const STRETCHER_LATENCY_MS = 70;
+/** The mean over pitches and rates. Single combinations range from 2 to 15 ms per minute. */
+const PITCH_SHIFT_DRIFT_RATIO = 8 / 60000;
 const CENTS_PER_SEMITONE = 100;
 
 /** Returns the input frames that the stretcher holds. The node's `getLatency` understates it. */
@@ -19,6 +21,19 @@ export function getLatencyFrameCount(pitchSemitones: number): number {
   return convertMsToFrames(
     STRETCHER_LATENCY_MS * getPitchRatio(pitchSemitones),
   );
+}
+
+/**
+ * Returns the latency that the stretcher has gained. When it resamples by a fractional
+ * step, it repeats part of a frame each time it compacts its input.
+ */
+export function getDriftFrameCount(
+  pitchSemitones: number,
+  consumedFrameCount: number,
+): number {
+  return pitchSemitones % 12 === 0
+    ? 0
+    : Math.round(consumedFrameCount * PITCH_SHIFT_DRIFT_RATIO);
 }
 
 export function createQueueSource(

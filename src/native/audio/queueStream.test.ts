@@ -7,7 +7,7 @@ import {
 } from '../../../dev/testing/audio';
 import { createFakeAudioApi } from '../../../dev/testing/audioApi';
 import { createSine, sliceSignal } from '../../../dev/testing/signals';
-import { getStereoView, SAMPLE_RATE } from '../../audio/pcm';
+import { convertFramesToMs, getStereoView, SAMPLE_RATE } from '../../audio/pcm';
 import { quantizeRate } from '../../audio/playback/rate';
 import { createAudioOutput } from './audioOutput';
 import { createQueueStream } from './queueStream';
@@ -108,6 +108,30 @@ test.each([0.3, 0.4])(
 
     expect(await measurePlayheadErrorMs(10000)).toBeLessThan(
       MAX_PLAYHEAD_ERROR_MS,
+    );
+  },
+);
+
+test.each([
+  [0, 0],
+  [-2, 8],
+])(
+  'at pitch %i, the assumed latency grows by %i ms per minute',
+  (pitchSemitones, expectedMs) => {
+    const context = new (createFakeAudioApi().AudioContext)({
+      sampleRate: SAMPLE_RATE,
+    });
+    const stream = createQueueStream(context, { rate: 1, pitchSemitones });
+    stream.enqueueBlock({ left: SINE, right: SINE });
+    function getLatencyMsAt(timeSeconds) {
+      context.currentTime = timeSeconds;
+      const { consumedFrameCount, heardFrameCount } = stream.getPosition();
+      return convertFramesToMs(consumedFrameCount - heardFrameCount);
+    }
+
+    expect((getLatencyMsAt(5) - getLatencyMsAt(1)) * 15).toBeCloseTo(
+      expectedMs,
+      0,
     );
   },
 );

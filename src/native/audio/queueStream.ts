@@ -10,6 +10,7 @@ import {
   createQueueSource,
   enqueueSamples,
   enqueueSilence,
+  getDriftFrameCount,
   getLatencyFrameCount,
   startQueueSource,
 } from './queueSource';
@@ -40,7 +41,6 @@ export function createQueueStream(
   fader.connect(context.destination);
 
   const clock = createQueueClock(context, rate);
-  const latencyFrameCount = getLatencyFrameCount(pitchSemitones);
   const queuedBuffers: { bufferId: string; startFrame: number }[] = [];
   let isStarted = false;
   let isMuted = false;
@@ -80,6 +80,9 @@ export function createQueueStream(
 
     getPosition() {
       const consumedFrameCount = clock.getConsumedFrameCount();
+      const latencyFrameCount =
+        getLatencyFrameCount(pitchSemitones) +
+        getDriftFrameCount(pitchSemitones, consumedFrameCount);
       return {
         consumedFrameCount,
         heardFrameCount: Math.max(consumedFrameCount - latencyFrameCount, 0),
