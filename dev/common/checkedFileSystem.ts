@@ -1,13 +1,5 @@
 import type { FileSystem } from '../../src/services/fileSystem';
 
-export function getParentPath(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
-}
-
-export function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
-
 export async function readWholeFile(
   fileSystem: FileSystem,
   path: string,

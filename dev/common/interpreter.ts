@@ -1,4 +1,9 @@
-import type { CompileOptions, LiteRt, Tensor } from '@litertjs/core';
+import {
+  loadLiteRt,
+  type CompileOptions,
+  type LiteRt,
+  type Tensor,
+} from '@litertjs/core';
 import { transfer } from 'comlink';
 import type { Model, TensorInfo } from '../../src/services/modelRuntime';
 
@@ -13,15 +18,12 @@ export interface Interpreter {
 
 const SIGNATURE_INDEX = 0;
 
-export function createInterpreter(
-  loadRuntime: () => Promise<LiteRt>,
-  threadCount: number,
-): Interpreter {
+export function createInterpreter(wasmDirectory: string): Interpreter {
   let model: Omit<Model, 'dispose'>;
 
   return {
     async loadModel(modelBytes) {
-      model = await compileModel(await loadRuntime(), modelBytes, threadCount);
+      model = await compileModel(await loadRuntime(wasmDirectory), modelBytes);
       return { input: model.input, outputs: model.outputs };
     },
 
@@ -32,17 +34,28 @@ export function createInterpreter(
   };
 }
 
+function loadRuntime(wasmDirectory: string): Promise<LiteRt> {
+  // LiteRT warns when WebGPU is missing, and writes informational lines to `printErr`.
+  console.warn = () => {};
+  Object.assign(globalThis, {
+    Module: {
+      printErr() {},
+      locateFile: (fileName: string) => `${wasmDirectory}/${fileName}`,
+    },
+  });
+  return loadLiteRt(wasmDirectory);
+}
+
 /** Uses LiteRT's low-level bindings, because its `Tensor` class rejects int16. */
 async function compileModel(
   liteRt: LiteRt,
   modelBytes: Uint8Array,
-  threadCount: number,
 ): Promise<Omit<Model, 'dispose'>> {
   const wasm = liteRt.liteRtWasm;
   const environment = liteRt.getDefaultEnvironment().liteRtEnvironment;
   const options: CompileOptions = {
     accelerator: 'wasm',
-    cpuOptions: { numThreads: threadCount },
+    cpuOptions: { numThreads: 1 },
   };
 
   const modelAddress = wasm._malloc(modelBytes.length);

@@ -1,6 +1,9 @@
 import { createId } from '../../src/domain/id';
 import type { FileSystem } from '../../src/services/fileSystem';
-import type { PickedFile } from '../../src/services/mediaPicker';
+import {
+  getPickedFileDirectory,
+  type PickedFile,
+} from '../../src/services/mediaPicker';
 
 /** Writes `bytes` to the cache directory, as a phone's picker does. */
 export async function writePickedFile(
@@ -8,7 +11,9 @@ export async function writePickedFile(
   name: string,
   bytes: Uint8Array,
 ): Promise<PickedFile> {
-  const path = `${fileSystem.cacheDirectory}/${createId()}`;
+  const directory = getPickedFileDirectory(fileSystem);
+  const path = `${directory}/${createId()}`;
+  await fileSystem.makeDirectory(directory);
   await fileSystem.writeFile(path, bytes);
   return { path, name };
 }

@@ -1,4 +1,3 @@
-import { loadLiteRt } from '@litertjs/core';
 import { expose } from 'comlink';
 import createNodeEndpoint from 'comlink/dist/umd/node-adapter';
 import { readFileSync } from 'node:fs';
@@ -12,8 +11,6 @@ const WASM_DIRECTORY = join(require.resolve('@litertjs/core'), '../../wasm');
 // @litertjs/core expects the globals of a Web Worker.
 Object.assign(globalThis, {
   self: globalThis,
-  // LiteRT writes informational lines to the error stream.
-  Module: { printErr() {} },
   importScripts(scriptPath: string) {
     const runScript = compileFunction(
       `${readFileSync(scriptPath, 'utf8')}; self.ModuleFactory = ModuleFactory`,
@@ -22,10 +19,5 @@ Object.assign(globalThis, {
     runScript(require, WASM_DIRECTORY);
   },
 });
-// Its only warning in Node is that WebGPU is missing.
-console.warn = () => {};
 
-expose(
-  createInterpreter(() => loadLiteRt(WASM_DIRECTORY), 1),
-  createNodeEndpoint(parentPort!),
-);
+expose(createInterpreter(WASM_DIRECTORY), createNodeEndpoint(parentPort!));

@@ -1,6 +1,7 @@
 export { readWholeFile } from '../common/checkedFileSystem';
 export { createJobControl } from '../common/jobControl';
 export { writePickedFile } from '../common/pickedFile';
+export * from '../common/signalMath';
 export { encodeWav } from '../common/wavEncoder';
 export { createTestDirectory, registerCleanup } from './cleanup';
 export { createVideoFile } from './fakeMedia';

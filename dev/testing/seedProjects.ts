@@ -11,8 +11,9 @@ import { importMedia } from '../../src/jobs/importMedia';
 import { createTrackSetUri, resolveUri } from '../../src/jobs/projectFiles';
 import { createJobControl } from '../common/jobControl';
 import { writePickedFile } from '../common/pickedFile';
+import { sumSignals } from '../common/signalMath';
 import { encodeWav } from '../common/wavEncoder';
-import { createSine, measureToneLevel, sumSignals } from './signals';
+import { createSine, measureToneLevel } from './signals';
 import { createTestContext, type TestServices } from './testServices';
 
 /** A seeded track holds a sine at its kind's frequency, with TRACK_AMPLITUDE. */

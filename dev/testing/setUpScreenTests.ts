@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -7,6 +8,11 @@ jest.mock(
 );
 
 setUpTests();
+
+const PHONE_DISPLAY = { width: 390, height: 844, scale: 3, fontScale: 1 };
+beforeEach(() =>
+  Dimensions.set({ window: PHONE_DISPLAY, screen: PHONE_DISPLAY }),
+);
 
 // Screens wait for real files, SQLite and worker threads.
 configure({ asyncUtilTimeout: 20000 });

@@ -31,13 +31,6 @@ export function createSineWav(options: SineOptions = {}): Uint8Array {
   return encodeWav([sine, sine], options.sampleRate);
 }
 
-/** The signals must have equal lengths. */
-export function sumSignals(signals: readonly Float32Array[]): Float32Array {
-  return signals.reduce((sum, signal) =>
-    sum.map((sample, index) => sample + signal[index]),
-  );
-}
-
 export function sliceSignal(
   signal: Float32Array,
   startMs: number,

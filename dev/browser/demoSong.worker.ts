@@ -1,0 +1,4 @@
+import { expose } from 'comlink';
+import { renderDemoSong } from '../demoSong/renderDemoSong';
+
+expose(renderDemoSong);
