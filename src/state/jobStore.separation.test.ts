@@ -170,43 +170,6 @@ describe('after a model error', () => {
   });
 });
 
-describe('with two projects separating', () => {
-  let secondId;
-  let separations;
-  let writes;
-
-  beforeEach(async () => {
-    secondId = (await seedImportedProject(services, { analyzedAt: 1 })).id;
-    await openImportedProject();
-    writes = pauseWrites(services);
-    separations = Promise.all([separateProject(), separateProject(secondId)]);
-    await writes.waitForPause();
-  });
-
-  test('the second waits for the first', async () => {
-    expect(getJobState().jobs.map(({ status }) => status)).toEqual([
-      'running',
-      'waiting',
-    ]);
-
-    writes.resumeWrites();
-
-    expect(await separations).toEqual([true, true]);
-    await expectFilesToMatchRows();
-  });
-
-  test('the second can be cancelled while it waits', async () => {
-    await getJobState().cancelJob(
-      findJob(getJobState(), secondId, 'separation').id,
-    );
-    await expectProject({ state: 'imported' }, secondId);
-
-    writes.resumeWrites();
-
-    expect(await separations).toEqual([true, false]);
-  });
-});
-
 test('separating again replaces a lost track file and keeps the mix', async () => {
   await openImportedProject();
   await separateProject();

@@ -86,6 +86,16 @@ test('offline with no cached manifest, the manifest has the error', async () => 
   expect(store.getState().manifestError).toBeInstanceOf(OfflineError);
 });
 
+test('a manifest without the requested model says so', async () => {
+  services.modelSource.getManifest = async () => [];
+
+  await downloadModel();
+
+  expect(store.getState().manifestError.message).toBe(
+    'This model isn’t available',
+  );
+});
+
 describe.each([
   ['failing', 'error 503'],
   ['corrupting', 'damaged'],

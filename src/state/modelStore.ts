@@ -1,11 +1,7 @@
 import { omit } from 'es-toolkit';
 import { createStore } from 'zustand';
 import type { DetailModel } from '../domain/detailModel';
-import {
-  CancellationError,
-  toUserError,
-  type UserError,
-} from '../domain/errors';
+import { CancellationError, toUserError, UserError } from '../domain/errors';
 import type { SplittableKind } from '../domain/tracks';
 import { deleteModelFile, refreshManifest } from '../jobs/detailModels';
 import { downloadModel } from '../jobs/downloadModel';

@@ -1,6 +1,6 @@
 import type { TestServices } from '../testServices';
 
-/** `failure` rejects one write, `fullDisk` that write and all later ones, and `kill` ends the app. */
+/** `failure` rejects one write, `fullDisk` all of them until a file is removed, and `kill` ends the app. */
 export const FAULT_KINDS = ['failure', 'fullDisk', 'kill'] as const;
 
 export type FaultKind = (typeof FAULT_KINDS)[number];
@@ -26,6 +26,7 @@ export function injectFault(
   kind: FaultKind,
   writeIndex: number,
 ) {
+  const { freeBytes } = services.device;
   let writeCount = 0;
   let resolveKill: () => void;
   const kill = new Promise<void>(resolve => (resolveKill = resolve));
@@ -46,14 +47,16 @@ export function injectFault(
     const write: Method = Reflect.get(service, methodName);
     const interceptedWrite: Method = async (...parameters) => {
       if (kind === 'fullDisk' && methodName === 'removePath') {
+        if (await services.fileSystem.exists(String(parameters[0]))) {
+          services.device.freeBytes = freeBytes;
+        }
         return write(...parameters);
       }
       const index = writeCount++;
       if (index === writeIndex && parameters.some(ArrayBuffer.isView)) {
         await write(...parameters.map(truncateBytes));
       }
-      const isFaulty =
-        kind === 'fullDisk' ? index >= writeIndex : index === writeIndex;
+      const isFaulty = index === writeIndex || services.device.freeBytes === 0;
       return isFaulty ? raiseFault() : write(...parameters);
     };
     Reflect.set(service, methodName, interceptedWrite);
