@@ -26,6 +26,15 @@ const DECODER_BYTES_PER_SAMPLE = 2 * Float32Array.BYTES_PER_ELEMENT;
 /** The decoder reports no progress, so its share of the time is fixed. */
 const DECODED_PERCENT = 25;
 
+export type ImportServices = Pick<
+  Services,
+  | 'fileSystem'
+  | 'audioDecoder'
+  | 'thumbnailGenerator'
+  | 'device'
+  | 'modelRuntime'
+>;
+
 interface Source {
   projectId: string;
   /** Its extension must be `media.container`. */
@@ -37,7 +46,7 @@ interface Source {
 
 /** Decodes a project's source file, and writes its mixture and waveform peaks. */
 export async function decodeSource(
-  services: Services,
+  services: ImportServices,
   source: Source,
   { signal, onProgress }: JobControl,
 ): Promise<{ durationMs: number; peaks: Uint8Array }> {
@@ -84,7 +93,7 @@ export async function decodeSource(
 
 /** Refuses, before decoding, a file that exceeds the duration, memory or storage limit. */
 async function checkLimits(
-  { audioDecoder, device, fileSystem, modelRuntime }: Services,
+  { audioDecoder, device, fileSystem, modelRuntime }: ImportServices,
   source: Source,
 ): Promise<void> {
   const { path, media } = source;
@@ -126,7 +135,7 @@ function requireDuration(
 }
 
 async function decodeFile(
-  { audioDecoder }: Services,
+  { audioDecoder }: ImportServices,
   { path, media }: Source,
 ): Promise<DecodedAudio> {
   // The phone resamples these two with FFmpeg, and the others with audible aliasing.

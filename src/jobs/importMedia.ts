@@ -1,5 +1,6 @@
 import { probeMedia } from '../audio/import/probeMedia';
 import { computePreviewLevels } from '../audio/peaks';
+import type { Repository } from '../database/repository';
 import { throwIfAborted } from '../domain/errors';
 import { createId } from '../domain/id';
 import {
@@ -9,12 +10,11 @@ import {
   type Project,
   type ProjectChanges,
 } from '../domain/project';
-import type { Services } from '../services';
 import type { FileSystem } from '../services/fileSystem';
 import type { PickedFile } from '../services/mediaPicker';
-import { decodeSource } from './decodeSource';
+import { decodeSource, type ImportServices } from './decodeSource';
 import { detectFullDisk, requireFreeSpace } from './freeSpace';
-import type { JobContext, JobControl } from './job';
+import type { JobControl } from './job';
 import {
   getProjectDirectoryUri,
   RECORDINGS_URI,
@@ -32,7 +32,10 @@ const RECORDING_TOLERANCE_MS = 30_000;
  * cancellation leaves no row and no file.
  */
 export async function importMedia(
-  { services, repository }: JobContext,
+  {
+    services,
+    repository,
+  }: { services: ImportServices; repository: Repository },
   file: PickedFile,
   control: JobControl,
   initialFields: ProjectChanges = {},
@@ -62,7 +65,7 @@ export async function importMedia(
 
 /** Returns the project's fields that describe the files. */
 async function writeProjectFiles(
-  services: Services,
+  services: ImportServices,
   projectId: string,
   originalPath: string,
   control: JobControl,
@@ -109,7 +112,7 @@ function getDurationLimitMs(fileSystem: FileSystem, path: string): number {
 
 /** Returns `thumbnailUri`, or null on failure: a project works without a thumbnail. */
 async function writeThumbnail(
-  { fileSystem, thumbnailGenerator }: Services,
+  { fileSystem, thumbnailGenerator }: ImportServices,
   videoPath: string,
   thumbnailUri: string,
 ): Promise<string | null> {

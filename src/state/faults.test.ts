@@ -7,6 +7,7 @@ import {
   seedDetailSplit,
   seedImportedProject,
   seedSeparatedProject,
+  writePickedFile,
 } from '../../dev/testing';
 import {
   FAULT_KINDS,
@@ -17,7 +18,6 @@ import {
 import { convertMsToFrames } from '../audio/pcm';
 import { openWavReader } from '../audio/wav';
 import { resolveUri } from '../jobs/projectFiles';
-import { getPickedFileDirectory } from '../services/mediaPicker';
 import { loadStores } from './stores';
 
 const SEED_FIELDS = { durationMs: 300, analyzedAt: 1, speed: 0.75 };
@@ -30,11 +30,11 @@ const OPERATIONS = {
   import: {
     seed: seedSeparated,
     async prepare({ context, jobs }) {
-      const { fileSystem } = context.services;
-      const directory = getPickedFileDirectory(fileSystem);
-      const file = { name: 'song.wav', path: `${directory}/song.wav` };
-      await fileSystem.makeDirectory(directory);
-      await fileSystem.writeFile(file.path, createSineWav(SEED_FIELDS));
+      const file = await writePickedFile(
+        context.services.fileSystem,
+        'song.wav',
+        createSineWav(SEED_FIELDS),
+      );
       return () => jobs.getState().importFile(file, createJobControl());
     },
   },
