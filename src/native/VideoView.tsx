@@ -28,11 +28,12 @@ export function VideoView({
   return (
     <Video
       ref={videoRef}
-      style={StyleSheet.absoluteFill}
+      style={styles.video}
       source={source}
       resizeMode="contain"
       muted
       disableFocus
+      allowsExternalPlayback={false}
       paused={!isPlaying}
       rate={rate}
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
@@ -42,3 +43,8 @@ export function VideoView({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On Android, a touch that targets the player's view never reaches a parent Pressable.
+  video: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});
