@@ -1,4 +1,5 @@
 import type * as DocumentPicker from '@react-native-documents/picker';
+import { delay } from 'es-toolkit';
 import { Platform } from 'react-native';
 import type * as ImagePicker from 'react-native-image-picker';
 import { createId } from '../domain/id';
@@ -21,6 +22,12 @@ const IMAGE_PICKER_COPY_PREFIX = 'rn_image_picker_lib_temp_';
 /** Some Android document providers do not report Ogg files as audio. */
 const EXTRA_DOCUMENT_TYPES =
   Platform.OS === 'android' ? ['application/ogg'] : [];
+
+/**
+ * On iOS `launchImageLibrary` resolves while the picker is still being dismissed. UIKit
+ * can drop the dismissal of the sheet beneath if a short import finishes in that time.
+ */
+const IMAGE_PICKER_DISMISSAL_MS = 500;
 
 export function createMediaPicker({
   documentPicker,
@@ -101,6 +108,9 @@ export function createMediaPicker({
           throw new Error(
             `launchImageLibrary failed: ${errorMessage ?? errorCode}`,
           );
+        }
+        if (Platform.OS === 'ios') {
+          await delay(IMAGE_PICKER_DISMISSAL_MS);
         }
         return {
           path: await moveToCache(convertUrlToPath(video.uri)),
