@@ -32,9 +32,11 @@ export interface RenderedBlock {
   state: MixerState;
 }
 
+export const SILENT_MIX: Mix = { tracks: [], clicks: [] };
+
 /** A block that follows this state fades in. */
 export const SILENT_MIXER_STATE: MixerState = {
-  mix: { tracks: [], clicks: [] },
+  mix: SILENT_MIX,
   nextFrame: 0,
   limiterGain: 1,
 };

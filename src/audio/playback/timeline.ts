@@ -1,6 +1,11 @@
 import type { CountInMode } from '../../domain/project';
 import type { Click } from '../mixer/clicks';
-import type { BlockRequest, Mix } from '../mixer/mixer';
+import {
+  CROSSFADE_FRAME_COUNT,
+  SILENT_MIX,
+  type BlockRequest,
+  type Mix,
+} from '../mixer/mixer';
 import { SAMPLE_RATE, type FrameRange } from '../pcm';
 import { createCountIn, type CountIn } from './countIn';
 
@@ -59,8 +64,8 @@ export function planBlock(
   settings: PlaybackSettings,
 ): BlockPlan {
   const startCursor = crossBoundary(cursor, settings);
-  const remainingCount =
-    getBoundaryFrame(startCursor, settings) - startCursor.frame;
+  const { mix, endFrame } = getSection(startCursor, settings);
+  const remainingCount = endFrame - startCursor.frame;
   const maxCount = Math.round(
     (SAMPLE_RATE * settings.rate) / BLOCKS_PER_SECOND,
   );
@@ -71,12 +76,25 @@ export function planBlock(
       : Math.min(maxCount, Math.ceil(remainingCount / 2));
 
   return {
-    mix: startCursor.countIn?.mix ?? settings.mix,
+    mix,
     startFrame: startCursor.frame,
     frameCount,
     startCursor,
     endCursor: { ...startCursor, frame: startCursor.frame + frameCount },
   };
+}
+
+/** Returns the mix that plays at `cursor`, and the frame at which it stops. */
+function getSection(cursor: Cursor, settings: PlaybackSettings) {
+  const endFrame = getBoundaryFrame(cursor, settings);
+  if (cursor.countIn !== null) {
+    return { mix: cursor.countIn.mix, endFrame };
+  }
+  // No audio follows the song for a wrap to fade out, so its last frames fade instead.
+  const fadeFrame = settings.songFrameCount - CROSSFADE_FRAME_COUNT;
+  return cursor.frame < fadeFrame
+    ? { mix: settings.mix, endFrame: Math.min(endFrame, fadeFrame) }
+    : { mix: SILENT_MIX, endFrame };
 }
 
 function getBoundaryFrame(

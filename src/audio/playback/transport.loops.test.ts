@@ -63,6 +63,14 @@ test('a wrap between opposite peaks has no click', async () => {
   expect(measureMaxStep(output)).toBeLessThan(1.5 * measureMaxStep(SINE));
 });
 
+test('a wrap at the end of a song that ends on a peak has no click', async () => {
+  startPlayback(sliceSignal(SINE, 0, 502), 0, { loop: createLoop(0, 502) });
+
+  const output = await renderOutput(2000);
+
+  expect(measureMaxStep(output)).toBeLessThan(1.5 * measureMaxStep(SINE));
+});
+
 test('a wrap has no gap or dip', async () => {
   const constant = new Float32Array(SINE.length).fill(0.5);
   startPlayback(constant, 1000, { loop: createLoop(1000, 1250) });

@@ -64,12 +64,12 @@ test.each([
   expect(transport.getPositionMs()).toBe(expectedMs);
 });
 
-test('the song plays to its last sample, then stops at its start', async () => {
+test('the song plays up to its 6 ms fade-out, then stops at its start', async () => {
   const transport = await startPlayback(createRamp(300), 0);
 
   const output = await renderOutput(500);
 
-  expect(measurePeak(output)).toBeCloseTo(1, 3);
+  expect(measurePeak(output)).toBeCloseTo(294 / 300, 2);
   expect(transport.onChange.mock.lastCall).toMatchObject([
     { isPlaying: false, positionMs: 0 },
   ]);

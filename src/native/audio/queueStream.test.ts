@@ -192,7 +192,7 @@ test.each([0, 12])(
       pitchSemitones,
     });
 
-    expect(measurePeak(await renderOutput(700))).toBeCloseTo(1, 3);
+    expect(measurePeak(await renderOutput(700))).toBeCloseTo(294 / 300, 2);
     expect(transport.onChange.mock.lastCall).toMatchObject([
       { isPlaying: false },
     ]);
