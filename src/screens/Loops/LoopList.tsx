@@ -25,6 +25,7 @@ export function LoopList() {
         overDrag="vertical"
         enableActiveItemSnap={false}
         activeItemScale={1.02}
+        activeItemShadowOpacity={0}
         onDragEnd={({ fromIndex, toIndex }) => moveLoop(fromIndex, toIndex)}
       />
     </Animated.ScrollView>

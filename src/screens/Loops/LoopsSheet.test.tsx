@@ -15,19 +15,18 @@ const SOLO = {
   speedOverride: 0.5,
 };
 
-async function selectAndSave(player, startMs, endMs) {
-  await performGesture('waveform-select', [
+function selectRange(startMs, endMs) {
+  return performGesture('waveform-select', [
     { x: startMs / 10 },
     { x: endMs / 10, translationX: (endMs - startMs) / 10 },
   ]);
-  await pressButton('Loops');
-  await pressButton(/^Save A\/B as a loop/);
 }
 
 test('a loop of 100 ms is rejected', async () => {
   const player = await renderPlayer();
 
-  await selectAndSave(player, 1000, 1100);
+  await selectRange(1000, 1100);
+  await pressButton('Save loop');
 
   expect(screen.getByText('Loop must be at least 0.25 s')).toBeOnTheScreen();
   expect(screen.getByText('0 of 50 saved')).toBeOnTheScreen();
@@ -41,7 +40,9 @@ test('a loop of 100 ms is rejected', async () => {
 test('a loop of 8 s is stored and plays repeatedly', async () => {
   const player = await renderPlayer({ durationMs: 10000 });
 
-  await selectAndSave(player, 1000, 9000);
+  await selectRange(1000, 9000);
+  await pressButton('Loops');
+  await pressButton('Save A/B as a loop · 0:01–0:09');
   await pressButton('Close');
   await pressButton('Play');
   await player.advanceAudio(2 * 8000 + 3500);

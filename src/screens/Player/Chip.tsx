@@ -62,5 +62,4 @@ const Frame = styled(Row)<{ $isSelected: boolean; $isOutlined: boolean }>`
 
 const Label = styled(Text)`
   flex-shrink: 1;
-  max-width: 160px;
 `;

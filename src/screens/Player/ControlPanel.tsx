@@ -36,11 +36,10 @@ export function ControlPanel() {
   const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
   const isShort = useIsShort();
-  const hasVideo = useOpenProject(project => project.mediaType === 'video');
 
   return (
-    <Frame $gap={4} style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
-      <SpeedAndPitchRows isCollapsed={isNarrow || isShort || hasVideo} />
+    <Frame $gap={6} style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
+      <SpeedAndPitchRows isCollapsed={isNarrow || isShort} />
       <Transport />
       <Row $gap={8}>
         {ROUTE_BUTTONS.map(({ routeName, icon }) => (

@@ -1,7 +1,31 @@
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { usePlaybackStore } from '../../state/StoresContext';
+import { UnreadableInputError } from '../../jobs/mixInputs';
+import { useJobStore, usePlaybackStore } from '../../state/StoresContext';
+import { useOpenProject } from '../../state/useOpenProject';
 
+/** Says why playback stopped, or which audio file is missing. */
 export function PlaybackNotice() {
   const error = usePlaybackStore(state => state.error);
-  return error && <Notice message={error.message} detail={error.detail} />;
+  const projectId = useOpenProject(project => project.id);
+  const isSeparated = useOpenProject(project => project.state === 'separated');
+  const separateProject = useJobStore(state => state.separateProject);
+  if (error === null) {
+    return null;
+  }
+
+  const isBaseTrackLost =
+    error instanceof UnreadableInputError &&
+    error.track?.parentTrackId === null;
+  return (
+    <Notice message={error.message} detail={error.detail}>
+      {isBaseTrackLost && isSeparated && (
+        <Button
+          icon="call-split"
+          label="Separate again"
+          onPress={() => separateProject(projectId)}
+        />
+      )}
+    </Notice>
+  );
 }

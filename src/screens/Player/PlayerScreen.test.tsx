@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { detectAudibleKinds } from '../../../dev/testing';
 import {
   createPlayerFixture,
@@ -78,18 +78,26 @@ test('the slider and the stepper store speed and pitch', async () => {
   await player.expectStoredProject({ speed: 0.35, pitchSemitones: -1 });
 });
 
-test('a missing track file is named in a notice', async () => {
+test('a missing track file is reported, and restored by separating again', async () => {
   const { services, project, tracks } = await createPlayerFixture({
     isSeparated: true,
+    hasBeats: true,
   });
   const { fileSystem } = services;
   await fileSystem.removePath(resolveUri(fileSystem, tracks[0].fileUri));
+  const expectedMessage = /The Vocals track can.t be read/;
+  const player = await openPlayer(services, project);
+  await screen.findByText(expectedMessage);
 
-  await openPlayer(services, project);
+  await pressButton('Separate again');
+  await waitFor(() =>
+    expect(screen.queryByText(expectedMessage)).not.toBeOnTheScreen(),
+  );
+  await pressButton('Play');
 
-  expect(
-    await screen.findByText(/The Vocals track can.t be read/),
-  ).toBeOnTheScreen();
+  expect(detectAudibleKinds(await player.advanceAudio(1000))).toContain(
+    'vocals',
+  );
 });
 
 test('a project whose rows cannot be read opens on retry', async () => {

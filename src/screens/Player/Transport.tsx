@@ -93,8 +93,8 @@ function PlayButton() {
 }
 
 const Frame = styled(Row)`
-  justify-content: space-between;
-  padding: 0 12px;
+  justify-content: space-around;
+  margin: 0 -4px;
 `;
 
 const PlayFrame = styled(Touchable)`

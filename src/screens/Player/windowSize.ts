@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useOpenProject } from '../../state/useOpenProject';
 
 // Both limits are in points at the default text size. Larger text raises them.
 const MIN_REGULAR_WIDTH = 360;
@@ -9,7 +10,9 @@ export function useIsNarrow(): boolean {
   return width < MIN_REGULAR_WIDTH * Math.max(fontScale, 1);
 }
 
+/** Returns whether the Player is short of height: in a low window, or beside a video. */
 export function useIsShort(): boolean {
   const { height, fontScale } = useWindowDimensions();
-  return height < MIN_REGULAR_HEIGHT * Math.max(fontScale, 1);
+  const hasVideo = useOpenProject(project => project.mediaType === 'video');
+  return hasVideo || height < MIN_REGULAR_HEIGHT * Math.max(fontScale, 1);
 }

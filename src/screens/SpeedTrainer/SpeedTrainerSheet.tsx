@@ -114,5 +114,5 @@ function describeTrainer(trainer: SpeedTrainer): string {
     return `Every repeat plays at ${targetSpeed}.`;
   }
   const unit = repeatCount === 1 ? 'repeat' : 'repeats';
-  return `Reaches ${targetSpeed} after ${repeatCount} ${unit}, then stays there.`;
+  return `Reaches ${targetSpeed} after ${repeatCount} ${unit}.`;
 }

@@ -1,11 +1,11 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import { TrackIcon } from '../../../components/TrackIcon';
 import { applyDetent, clampVolume, MAX_VOLUME } from '../../../domain/mix';
 import { TRACK_NAMES, type Track } from '../../../domain/tracks';
 import { formatPercent } from '../../../format/numbers';
-import { NumericText, Row, Text } from '../../../theme/primitives';
+import { Fill, NumericText, Row, Text } from '../../../theme/primitives';
 import { applyOpacity, type ColorName } from '../../../theme/themes';
 import { MIN_TOUCH_SIZE, RADII } from '../../../theme/tokens';
 import { getAdjustableProps } from '../adjustableProps';
@@ -35,6 +35,7 @@ export function Fader({
 }: FaderProps) {
   const { kind, volume } = track;
   const [width, handleLayout] = useLayoutWidth();
+  const [freeSpace, setFreeSpace] = useState({ x: 0, width: Infinity });
   const initialVolume = useRef(volume);
   const isNarrow = useIsNarrow();
 
@@ -51,6 +52,18 @@ export function Fader({
       ),
   });
 
+  const barWidth = (width * volume) / MAX_VOLUME;
+  const isThumbBehindText =
+    barWidth < freeSpace.x + THUMB_WIDTH ||
+    barWidth > freeSpace.x + freeSpace.width;
+  const barColor = isAudible ? color : 'inactive';
+  const textColor = isAudible ? 'textPrimary' : 'textSecondary';
+  const volumeText = (
+    <NumericText $size={isNarrow ? 'small' : 'caption'} $color={textColor}>
+      {formatPercent(volume)}
+    </NumericText>
+  );
+
   return (
     <GestureDetector gesture={dragGesture} touchAction="pan-y">
       <Frame
@@ -64,31 +77,25 @@ export function Fader({
       >
         <DetentMark />
         <Bar
-          $color={isAudible ? color : 'inactive'}
-          style={{ width: `${(100 * volume) / MAX_VOLUME}%` }}
+          $color={barColor}
+          $isThumbFaint={isThumbBehindText}
+          style={{ width: barWidth }}
         />
-        <Content $gap={isNarrow ? 4 : 8}>
-          <TrackIcon
-            kind={kind}
-            color={isAudible ? color : 'inactive'}
-            size={20}
-          />
-          <Labels $isStacked={isNarrow}>
-            <Name
+        <Content>
+          <TrackIcon kind={kind} color={barColor} size={20} />
+          <Labels>
+            <Text
               $size={isNarrow ? 'caption' : 'body'}
               $weight="medium"
-              $color={isAudible ? 'textPrimary' : 'textSecondary'}
+              $color={textColor}
               numberOfLines={1}
             >
               {TRACK_NAMES[kind]}
-            </Name>
-            <NumericText
-              $size={isNarrow ? 'small' : 'caption'}
-              $color={isAudible ? 'textPrimary' : 'textSecondary'}
-            >
-              {formatPercent(volume)}
-            </NumericText>
+            </Text>
+            {isNarrow && volumeText}
           </Labels>
+          <Fill onLayout={event => setFreeSpace(event.nativeEvent.layout)} />
+          {!isNarrow && volumeText}
         </Content>
       </Frame>
     </GestureDetector>
@@ -110,14 +117,15 @@ const DetentMark = styled.View`
   background-color: ${({ theme }) => theme.colors.inactive};
 `;
 
-const Bar = styled.View<{ $color: ColorName }>`
+const Bar = styled.View<{ $color: ColorName; $isThumbFaint: boolean }>`
   position: absolute;
   top: 0;
   bottom: 0;
   left: 0;
   min-width: ${THUMB_WIDTH}px;
   border-right-width: ${THUMB_WIDTH}px;
-  border-color: ${({ theme, $color }) => theme.colors[$color]};
+  border-color: ${({ theme, $color, $isThumbFaint }) =>
+    applyOpacity(theme.colors[$color], $isThumbFaint ? 0.3 : 1)};
   background-color: ${({ theme, $color }) =>
     applyOpacity(theme.colors[$color], 0.24)};
 `;
@@ -127,13 +135,7 @@ const Content = styled(Row)`
   padding: 0 8px;
 `;
 
-const Labels = styled.View<{ $isStacked: boolean }>`
-  flex: 1;
-  flex-direction: ${({ $isStacked }) => ($isStacked ? 'column' : 'row')};
-  align-items: ${({ $isStacked }) => ($isStacked ? 'stretch' : 'center')};
-  justify-content: space-between;
-`;
-
-const Name = styled(Text)`
+const Labels = styled.View`
   flex-shrink: 1;
+  margin-left: 6px;
 `;

@@ -8,6 +8,8 @@ import { findJob } from '../../../state/jobStore';
 import { useJobStore } from '../../../state/StoresContext';
 import { useOpenProject } from '../../../state/useOpenProject';
 import { Caption, Card, Column, Row, Text } from '../../../theme/primitives';
+import { getTint, type ColorName } from '../../../theme/themes';
+import { RADII } from '../../../theme/tokens';
 import { useIsShort } from '../windowSize';
 import { TrackLevelRows } from './TrackLevelRows';
 
@@ -27,7 +29,9 @@ export function SeparationCard({ peaks }: { peaks: Uint8Array }) {
           title={job.status === 'waiting' ? 'Waiting' : 'Separating'}
           job={job}
         >
-          <TrackLevelRows peaks={peaks} trackLevels={job.trackLevels} />
+          {isShort ? undefined : (
+            <TrackLevelRows peaks={peaks} trackLevels={job.trackLevels} />
+          )}
         </JobProgress>
       </Card>
     );
@@ -57,7 +61,7 @@ export function SeparationCard({ peaks }: { peaks: Uint8Array }) {
           }
         />
       )}
-      {!isShort && !hasFailed && <TrackList />}
+      {!isShort && errorMessage === null && <TrackTiles />}
       <Button
         variant="primary"
         isLarge
@@ -69,22 +73,31 @@ export function SeparationCard({ peaks }: { peaks: Uint8Array }) {
   );
 }
 
-function TrackList() {
+function TrackTiles() {
   return (
-    <Row>
+    <TileGrid $gap={8}>
       {BASE_TRACK_KINDS.map(kind => (
-        <TrackItem key={kind} $gap={4}>
-          <TrackIcon kind={kind} color={kind} size={28} />
-          <Text $size="small" $color="textSecondary" numberOfLines={1}>
+        <Tile key={kind} $gap={2} $color={kind}>
+          <TrackIcon kind={kind} color={kind} size={24} />
+          <Text $size="caption" $weight="medium">
             {TRACK_NAMES[kind]}
           </Text>
-        </TrackItem>
+        </Tile>
       ))}
-    </Row>
+    </TileGrid>
   );
 }
 
-const TrackItem = styled(Column)`
-  flex: 1;
+const TileGrid = styled(Row)`
+  flex-wrap: wrap;
+`;
+
+const Tile = styled(Column)<{ $color: ColorName }>`
+  flex-basis: 30%;
+  flex-grow: 1;
   align-items: center;
+  justify-content: center;
+  min-height: 64px;
+  border-radius: ${RADII.control}px;
+  background-color: ${({ theme, $color }) => getTint(theme, $color)};
 `;

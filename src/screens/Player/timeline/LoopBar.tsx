@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { Notice } from '../../../components/Notice';
 import { getSelectionError } from '../../../domain/loops';
@@ -8,20 +7,22 @@ import { useProjectStore } from '../../../state/StoresContext';
 import { useLoopActions } from '../../../state/useLoops';
 import { useOpenProject } from '../../../state/useOpenProject';
 import { Caption, Column, Row } from '../../../theme/primitives';
-import { SCREEN_MARGIN } from '../../../theme/tokens';
 import { Chip } from '../Chip';
+import { LoopChips } from './LoopChips';
 
 /** The buttons that mark A and B, followed by one chip for each saved loop. */
 export function LoopBar() {
   const hasBeats = useProjectStore(state => state.chordEvents.length > 0);
+  const hasLoops = useProjectStore(state => state.loops.length > 0);
+  const hasSelection = useOpenProject(project => project.selection !== null);
   const editProject = useProjectStore(state => state.editProject);
   const snapToBeats = useOpenProject(project => project.snapToBeats);
   const errorMessage = useOpenProject(getSelectionError);
   const { setBoundaryAtPlayhead } = useLoopActions();
 
   return (
-    <Column $gap={4}>
-      <Row $gap={4}>
+    <Column $gap={8}>
+      <ChipRow $gap={4}>
         {RANGE_BOUNDARIES.map(boundary => (
           <Chip
             key={boundary}
@@ -42,8 +43,10 @@ export function LoopBar() {
             onPress={() => editProject({ snapToBeats: !snapToBeats })}
           />
         )}
-        <LoopChips />
-      </Row>
+        {hasSelection && <SaveChip label={hasLoops ? 'Save' : 'Save loop'} />}
+        {hasLoops && <LoopChips />}
+        {!hasSelection && !hasLoops && <Hint>Tap A, then B, to loop</Hint>}
+      </ChipRow>
       {errorMessage !== null && (
         <Notice message={errorMessage} detail="Move A and B further apart." />
       )}
@@ -51,12 +54,9 @@ export function LoopBar() {
   );
 }
 
-function LoopChips() {
+function SaveChip({ label }: { label: string }) {
   const navigation = useNavigation();
-  const loops = useProjectStore(state => state.loops);
-  const activeLoopId = useOpenProject(project => project.activeLoopId);
-  const hasSelection = useOpenProject(project => project.selection !== null);
-  const { playLoop, saveSelection } = useLoopActions();
+  const { saveSelection } = useLoopActions();
 
   function saveLoop() {
     if (!saveSelection()) {
@@ -65,48 +65,23 @@ function LoopChips() {
     }
   }
 
-  if (loops.length === 0 && !hasSelection) {
-    return <Hint numberOfLines={2}>Tap A, then B, to loop</Hint>;
-  }
-
   return (
-    <>
-      {hasSelection && (
-        <Chip
-          isSelected
-          icon="plus"
-          label={loops.length === 0 ? 'Save loop' : 'Save'}
-          aria-label="Save loop"
-          onPress={saveLoop}
-        />
-      )}
-      <ChipScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <ChipRow $gap={4}>
-          {loops.map(loop => (
-            <Chip
-              key={loop.id}
-              label={loop.name}
-              accessibilityHint="Plays this loop"
-              aria-selected={loop.id === activeLoopId}
-              isSelected={loop.id === activeLoopId}
-              onPress={() => playLoop(loop)}
-            />
-          ))}
-        </ChipRow>
-      </ChipScrollView>
-    </>
+    <Chip
+      isSelected
+      icon="plus"
+      label={label}
+      aria-label="Save loop"
+      onPress={saveLoop}
+    />
   );
 }
+
+/** The margin takes the space below the chips' frames out of the layout. */
+const ChipRow = styled(Row)`
+  margin-bottom: -4px;
+`;
 
 const Hint = styled(Caption)`
   flex: 1;
   margin-left: 8px;
-`;
-
-const ChipScrollView = styled(ScrollView)`
-  margin: 0 -${SCREEN_MARGIN}px 0 4px;
-`;
-
-const ChipRow = styled(Row)`
-  padding-right: ${SCREEN_MARGIN}px;
 `;

@@ -1,7 +1,5 @@
 import styled from 'styled-components/native';
 import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
 import {
   getActiveLoop,
   getLoopRange,
@@ -14,7 +12,6 @@ import { usePlaybackStore } from '../../../state/StoresContext';
 import { useLoopActions, useLoopState } from '../../../state/useLoops';
 import { useOpenProject } from '../../../state/useOpenProject';
 import { Caption, NumericText, Row } from '../../../theme/primitives';
-import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { useIsNarrow } from '../windowSize';
 import type { GesturePreview } from './useWaveformGesture';
 import { MIN_VIEWPORT_DURATION_MS } from './viewport';
@@ -32,22 +29,31 @@ export function TimeRow({ viewport, preview, onZoom }: TimeRowProps) {
   const positionText = usePlaybackStore(state =>
     formatTime(preview?.positionMs ?? state.positionMs),
   );
+  const range = useLoopState(getLoopRange);
+  const activeLoop = useLoopState(getActiveLoop);
+  const isNarrow = useIsNarrow();
+  const hasSpaceForDuration = !isNarrow || !(preview?.range ?? range);
   const visibleMs = getRangeDurationMs(viewport);
 
   return (
     <Frame>
       <NumericText $size="caption">
         {positionText}
-        <Caption> / {formatTime(durationMs)}</Caption>
+        {hasSpaceForDuration && <Caption> / {formatTime(durationMs)}</Caption>}
       </NumericText>
-      <Center>
+      <Center $gap={4}>
         {preview?.range ? (
           <RangeText numberOfLines={1}>
             {formatPreciseTime(preview.range.startMs)}–
             {formatPreciseTime(preview.range.endMs)}
           </RangeText>
         ) : (
-          <ClearRangeButton />
+          range && (
+            <RangeSummary
+              range={range}
+              name={isNarrow ? undefined : activeLoop?.name}
+            />
+          )
         )}
       </Center>
       <Button
@@ -70,60 +76,48 @@ export function TimeRow({ viewport, preview, onZoom }: TimeRowProps) {
   );
 }
 
-/** Shows the A/B range, and clears it when pressed. A saved loop stays saved. */
-function ClearRangeButton() {
-  const range = useLoopState(getLoopRange);
-  const activeLoop = useLoopState(getActiveLoop);
+/** The A/B range, and the button that clears it. A saved loop stays saved. */
+function RangeSummary({ range, name }: { range: TimeRange; name?: string }) {
   const { clearRange } = useLoopActions();
-  const isNarrow = useIsNarrow();
-  if (range === null) {
-    return null;
-  }
-
   return (
-    <RangeButton
-      aria-label={`Clear A/B, ${formatTimeRange(range)}`}
-      onPress={clearRange}
-    >
-      {activeLoop && !isNarrow && (
-        <>
-          <LoopName numberOfLines={1}>{activeLoop.name}</LoopName>
-          <RangeText>·</RangeText>
-        </>
-      )}
+    <>
+      {name !== undefined && <LoopName numberOfLines={1}>{name} ·</LoopName>}
       <RangeText numberOfLines={1}>{formatTimeRange(range)}</RangeText>
-      <Icon name="close-circle" color="textSecondary" size={16} />
-    </RangeButton>
+      <ClearButton
+        variant="plain"
+        icon="close-circle"
+        iconColor="textSecondary"
+        iconSize={18}
+        aria-label="Clear A/B"
+        onPress={clearRange}
+      />
+    </>
   );
 }
 
-/** The negative margins take the space around the buttons' icons out of the layout. */
+// The negative margins take the space around the buttons' icons out of the layout.
+
 const Frame = styled(Row)`
-  margin: -4px -12px -6px 0;
+  margin: 0 -12px -8px 0;
+`;
+
+const ClearButton = styled(Button)`
+  margin: 0 -4px 0 -12px;
 `;
 
 const Center = styled(Row)`
   flex: 1;
   justify-content: center;
-  padding-left: 8px;
-`;
-
-const RangeButton = styled(Touchable)`
-  flex-direction: row;
-  flex-shrink: 1;
-  align-items: center;
-  gap: 4px;
-  min-height: ${MIN_TOUCH_SIZE}px;
+  padding-left: 12px;
 `;
 
 const RangeText = styled(NumericText).attrs({
   $size: 'caption',
   $color: 'accent',
 })`
-  flex-shrink: 1;
+  flex-shrink: 0;
 `;
 
-/** Shrinks before the times beside it do. */
 const LoopName = styled(RangeText)`
-  flex-shrink: 10000;
+  flex-shrink: 1;
 `;

@@ -1,17 +1,23 @@
 import { useState } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
-import styled from 'styled-components/native';
 import { getLoopRange } from '../../../domain/loops';
 import { RANGE_BOUNDARIES } from '../../../domain/selection';
+import { useProjectStore } from '../../../state/StoresContext';
 import { useLoopState } from '../../../state/useLoops';
 import { Column } from '../../../theme/primitives';
 import { useLayoutWidth } from '../useLayoutWidth';
+import { useIsShort } from '../windowSize';
 import { RangeHandle } from './RangeHandle';
 import { SeekArea } from './SeekArea';
 import { TimeRow } from './TimeRow';
 import { useViewport } from './useViewport';
 import { useWaveformGesture, type GesturePreview } from './useWaveformGesture';
-import { Waveform, WAVEFORM_HEIGHT } from './Waveform';
+import { Waveform } from './Waveform';
+
+const WAVEFORM_HEIGHT = 64;
+
+/** Takes some of the space of the mixer, which an unseparated project lacks. */
+const TALL_WAVEFORM_HEIGHT = 100;
 
 /** The waveform with its gestures and handles, above the times and zoom buttons. */
 export function Timeline({ peaks }: { peaks: Uint8Array }) {
@@ -24,18 +30,22 @@ export function Timeline({ peaks }: { peaks: Uint8Array }) {
     onPreview: setPreview,
     onZoom: zoomAtAnchor,
   });
+  const isShort = useIsShort();
+  const hasTracks = useProjectStore(state => state.tracks.length > 0);
+  const height = isShort || hasTracks ? WAVEFORM_HEIGHT : TALL_WAVEFORM_HEIGHT;
   const storedRange = useLoopState(getLoopRange);
   const displayedRange = preview?.range ?? storedRange;
 
   return (
     <Column>
-      <WaveformFrame testID="waveform" onLayout={handleLayout}>
+      <Column style={{ height }} testID="waveform" onLayout={handleLayout}>
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <SeekArea>
             <Waveform
               peaks={peaks}
               viewport={viewport}
               width={width}
+              height={height}
               range={displayedRange}
               previewPositionMs={preview?.positionMs}
             />
@@ -53,12 +63,8 @@ export function Timeline({ peaks }: { peaks: Uint8Array }) {
               onPreview={setPreview}
             />
           ))}
-      </WaveformFrame>
+      </Column>
       <TimeRow viewport={viewport} preview={preview} onZoom={zoomAtPlayhead} />
     </Column>
   );
 }
-
-const WaveformFrame = styled.View`
-  height: ${WAVEFORM_HEIGHT}px;
-`;

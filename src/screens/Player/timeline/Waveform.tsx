@@ -14,9 +14,8 @@ import { computeWaveformLevels } from '../waveformLevels';
 import { convertTimeToFraction } from './viewport';
 import { WaveformMarkers } from './WaveformMarkers';
 
-export const WAVEFORM_HEIGHT = 68;
-
-const BARS_HEIGHT = 52;
+/** The space above and below the bars, for the beat and loop markers. */
+const MARKER_HEIGHT = 5;
 const BAR_SLOT_WIDTH = 4;
 const LINE_WIDTH = 2;
 
@@ -24,6 +23,7 @@ interface WaveformProps {
   peaks: Uint8Array;
   viewport: TimeRange;
   width: number;
+  height: number;
   range: TimeRange | null;
   /** Replaces the playhead during a drag. */
   previewPositionMs: number | undefined;
@@ -34,6 +34,7 @@ export function Waveform({
   peaks,
   viewport,
   width,
+  height,
   range,
   previewPositionMs,
 }: WaveformProps) {
@@ -46,7 +47,7 @@ export function Waveform({
       ),
     [peaks, viewport, width],
   );
-  const barsProps = { levels, width, height: BARS_HEIGHT };
+  const barsProps = { levels, width, height: height - 2 * MARKER_HEIGHT };
 
   const playheadMs = usePlayheadMs();
   const playheadX = useDerivedValue(
@@ -92,13 +93,9 @@ export function Waveform({
   }
 
   return (
-    <Frame>
+    <Frame style={{ height }}>
       <View style={styles.layer}>
-        <WaveformMarkers
-          viewport={viewport}
-          width={width}
-          height={WAVEFORM_HEIGHT}
-        />
+        <WaveformMarkers viewport={viewport} width={width} height={height} />
       </View>
       <View style={styles.layer}>
         <LevelBars {...barsProps} color="inactive" />
@@ -131,7 +128,6 @@ const styles = StyleSheet.create({
 });
 
 const Frame = styled.View`
-  height: ${WAVEFORM_HEIGHT}px;
   overflow: hidden;
 `;
 
