@@ -8,8 +8,10 @@ navigator.locks
   .request('preview', { steal: true }, () => new Promise(() => {}))
   .catch(() => location.replace('/preview/replaced'));
 
-createBrowserServices().then(services =>
+createBrowserServices().then(services => {
+  // Lets a Playwright script replace a service, to show a failure state.
+  dispatchEvent(new CustomEvent('servicescreated', { detail: services }));
   createRoot(document.getElementById('root')!).render(
     <App services={services} />,
-  ),
-);
+  );
+});

@@ -68,7 +68,7 @@ export async function processFiles(
 }
 
 /** Returns a directory that is deleted when the process exits, also on Ctrl+C. */
-async function createTemporaryDirectory(): Promise<string> {
+export async function createTemporaryDirectory(): Promise<string> {
   const directory = await mkdtemp(join(tmpdir(), 'partwise-'));
   process.once('exit', () => rmSync(directory, { recursive: true }));
   for (const signal of ['SIGINT', 'SIGTERM'] as const) {

@@ -1,9 +1,11 @@
 import { SAMPLE_RATE } from '../../src/audio/pcm';
+import { sumSignals } from '../common/signalMath';
 
 export type NoiseSource = () => number;
 
 const MINSTD_MULTIPLIER = 48271;
 const MINSTD_MODULUS = 2 ** 31 - 1;
+const COMB_DELAY_TIMES = [0.0253, 0.0297, 0.0331, 0.0371, 0.0411, 0.0437];
 
 /** Returns a repeatable generator of white noise from -1 to 1. */
 export function createNoiseSource(): NoiseSource {
@@ -89,23 +91,20 @@ export function createResonator(bandwidth: number) {
   };
 }
 
-/** Returns the wet signal of a Schroeder reverberator. `roomScale` multiplies its delays. */
+/** Returns the wet signal of a bank of damped comb filters. `roomScale` multiplies their delays. */
 export function computeReverb(
   input: Float32Array,
   roomScale: number,
 ): Float32Array {
-  const output = new Float32Array(input.length);
-  for (const delayTime of [0.0253, 0.0297, 0.0331, 0.0371, 0.0411, 0.0437]) {
-    const delayLine = new Float32Array(
-      Math.round(delayTime * roomScale * SAMPLE_RATE),
-    );
-    const applyDamping = createLowPassFilter(5000);
-    for (let index = 0; index < input.length; index++) {
-      const delayIndex = index % delayLine.length;
-      output[index] += delayLine[delayIndex];
-      delayLine[delayIndex] =
-        input[index] + 0.8 * applyDamping(delayLine[delayIndex]);
-    }
-  }
-  return output;
+  return sumSignals(
+    COMB_DELAY_TIMES.map(delayTime => {
+      const delay = Math.round(delayTime * roomScale * SAMPLE_RATE);
+      const echoes = new Float32Array(input.length);
+      for (let index = 1; index < input.length - delay; index++) {
+        echoes[index + delay] =
+          input[index] + 0.4 * (echoes[index] + echoes[index - 1]);
+      }
+      return echoes;
+    }),
+  );
 }

@@ -25,6 +25,11 @@ export async function openPreview(
     settings => localStorage.setItem('settings', settings),
     JSON.stringify({ state: { theme } }),
   );
+  await reloadPreview(page);
+}
+
+/** Kills the app and starts it again. */
+export async function reloadPreview(page: Page): Promise<void> {
   await page.goto('/preview', LONG_TIMEOUT);
   await page.locator('#splash-screen').waitFor({ state: 'detached' });
 }
