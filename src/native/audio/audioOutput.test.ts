@@ -1,6 +1,10 @@
-import { createTestTransport, measurePeak } from '../../../dev/testing/audio';
+import {
+  createTestTransport,
+  measureMaxStep,
+  measurePeak,
+} from '../../../dev/testing/audio';
 import { createFakeAudioApi } from '../../../dev/testing/audioApi';
-import { createSine } from '../../../dev/testing/signals';
+import { createSine, sliceSignal } from '../../../dev/testing/signals';
 import { createAudioOutput } from './audioOutput';
 import { createHeadphoneMonitor } from './headphoneMonitor';
 
@@ -42,6 +46,49 @@ test('every play activates the playback session and requests audio focus', async
   });
   expect(AudioManager.observeAudioInterruptions).toHaveBeenCalledWith(true);
   expect(AudioManager.setAudioSessionActivity).toHaveBeenCalledWith(true);
+});
+
+test('a pause fades out without a click', async () => {
+  const { context, transport } = await startPlayback();
+
+  transport.pause();
+  const { left } = await context.renderOutput(100);
+
+  expect(measurePeak(sliceSignal(left, 0, 5))).toBeGreaterThan(0.4);
+  expect(measurePeak(sliceSignal(left, 20, 100))).toBe(0);
+  expect(measureMaxStep(left)).toBeLessThan(1.1 * measureMaxStep(createSine()));
+});
+
+test.each([
+  ['a full queue', 1],
+  ['an empty queue', 3000],
+])('a pause finishes and disconnects a source with %s', async (_, stallMs) => {
+  const { context, transport } = await startPlayback();
+  await context.renderOutput(stallMs, { isThreadBlocked: true });
+
+  transport.pause();
+  await context.renderOutput(100);
+
+  expect(context.sources[0]).toMatchObject({
+    state: 'finished',
+    target: null,
+    onEnded: null,
+    onBufferEnded: null,
+  });
+});
+
+test('a stream that is replaced before its first block never starts its source', async () => {
+  const { context, transport } = await startPlayback();
+
+  transport.seekTo(1000);
+  transport.seekTo(2000);
+  await context.renderOutput(100);
+
+  expect(context.sources.map(({ state }) => state)).toEqual([
+    'finished',
+    'unscheduled',
+    'playing',
+  ]);
 });
 
 test('a pause stops the device but keeps the session', async () => {
