@@ -27,6 +27,18 @@ test('Retry opens the library after the database failed to open', async () => {
   expect(await screen.findByText(/No projects yet/)).toBeVisible();
 });
 
+test('remounting the app does not repeat the start-up', async () => {
+  const services = await createTestServices();
+  const openDatabase = jest.spyOn(services, 'openDatabase');
+  const { unmount } = await renderApp(services);
+  unmount();
+
+  await renderApp(services);
+
+  await screen.findByText(/No projects yet/);
+  expect(openDatabase).toHaveBeenCalledTimes(1);
+});
+
 test('a rendering error leads back to the library', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const services = await createTestServices();

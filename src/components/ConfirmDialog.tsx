@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { useState } from 'react';
 import Dialog from 'react-native-dialog';
 import styled, { useTheme } from 'styled-components/native';
@@ -5,6 +6,16 @@ import { Column, Fill, Row, Text } from '../theme/primitives';
 import type { Theme } from '../theme/themes';
 import { RADII } from '../theme/tokens';
 import { Button } from './Button';
+
+const DISMISSAL_DURATION_MS = 100;
+
+/**
+ * Call between closing a dialog and closing the sheet beneath it. iOS drops the second of
+ * two simultaneous dismissals, after which the navigator cannot open or close a sheet.
+ */
+export function waitForDialogDismissal(): Promise<void> {
+  return delay(DISMISSAL_DURATION_MS);
+}
 
 interface ConfirmDialogProps {
   isVisible: boolean;

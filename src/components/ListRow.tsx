@@ -24,12 +24,12 @@ export function ListRow({
   const content = (
     <Content $gap={12}>
       {leading}
-      <Fill>
+      <TextColumn>
         <Text $color={titleColor} $weight="medium">
           {title}
         </Text>
         {subtitle !== undefined && <Caption>{subtitle}</Caption>}
-      </Fill>
+      </TextColumn>
       {trailing}
     </Content>
   );
@@ -46,6 +46,10 @@ export function ListRow({
     content
   );
 }
+
+const TextColumn = styled(Fill)`
+  padding: 4px 0;
+`;
 
 const Content = styled(Row)`
   min-height: 52px;

@@ -8,7 +8,7 @@ export function formatJobStatus(job: {
   remainingMs: number | null;
 }): string {
   if (job.status === 'waiting') {
-    return 'Waiting for another job to finish';
+    return 'Starts when another job is done';
   }
   if (job.remainingMs === null) {
     return 'Getting started';

@@ -57,7 +57,12 @@ export function AppNavigator() {
           options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="Chords" component={ChordsScreen} />
-        <Stack.Screen name="Recorder" component={RecorderScreen} />
+        {/* On iOS, a swipe back that opens the discard dialog freezes the screen. */}
+        <Stack.Screen
+          name="Recorder"
+          component={RecorderScreen}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="HowItWorks" component={HowItWorksScreen} />

@@ -3,6 +3,7 @@ import { toUserError, type UserError } from '../domain/errors';
 import { MAX_DURATION_MS } from '../domain/project';
 import { formatDateTime } from '../format/dates';
 import { RECORDINGS_URI, resolveUri } from '../jobs/projectFiles';
+import { listEntries } from '../jobs/storedFiles';
 import type { Recorder } from '../services/recorder';
 import type { Stores } from './stores';
 
@@ -41,9 +42,7 @@ export function createTakeStore({ context, jobs, library }: Stores) {
   let clockTimer: ReturnType<typeof setInterval> | undefined;
 
   async function findTakeFile() {
-    const entries = (await fileSystem.exists(outputDirectory))
-      ? await fileSystem.listDirectory(outputDirectory)
-      : [];
+    const entries = await listEntries(fileSystem, outputDirectory);
     return entries.find(entry => entry.sizeBytes > 0);
   }
 
@@ -134,11 +133,9 @@ export function createTakeStore({ context, jobs, library }: Stores) {
             signal: new AbortController().signal,
             onProgress: saveProgress => set({ saveProgress }),
           });
-          library
-            .getState()
-            .editProject(project.id, {
-              title: `Recording ${formatDateTime(project.createdAt)}`,
-            });
+          library.getState().editProject(project.id, {
+            title: `Recording ${formatDateTime(project.createdAt)}`,
+          });
           await fileSystem.removePath(outputDirectory);
           set({ status: 'saved', savedProjectId: project.id });
         } catch (cause) {

@@ -5,10 +5,7 @@ type AsyncValue<T> =
   | { status: 'failed' }
   | { status: 'ready'; value: T };
 
-/**
- * Calls `loadValue` on mount, when it changes and on `reloadValue`.
- * The previous result stays in place during a reload.
- */
+/** Calls `loadValue` on mount, when it changes and on `reloadValue`. */
 export function useAsyncValue<T>(
   loadValue: () => Promise<T>,
 ): [AsyncValue<T>, reloadValue: () => void] {
@@ -26,5 +23,10 @@ export function useAsyncValue<T>(
     };
   }, [loadValue, reloadCount]);
 
-  return [result, () => setReloadCount(count => count + 1)];
+  function reloadValue() {
+    setResult({ status: 'loading' });
+    setReloadCount(count => count + 1);
+  }
+
+  return [result, reloadValue];
 }

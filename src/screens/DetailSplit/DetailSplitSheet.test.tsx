@@ -10,7 +10,7 @@ async function openGuitarSheet(hostMode = 'online') {
   services.modelHost.mode = hostMode;
   await seedSeparatedProject(services);
   await openProject(services);
-  await pressButton(/Guitar.*detail|Detail.*Guitar/i);
+  await pressButton('Detail split of Guitar');
   return services;
 }
 

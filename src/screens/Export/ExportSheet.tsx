@@ -12,6 +12,7 @@ import { getLoopRange } from '../../domain/loops';
 import { formatSize } from '../../format/numbers';
 import { formatTimeRange } from '../../format/time';
 import { estimateExportSize } from '../../jobs/exportAudio';
+import { getExportTiming } from '../../jobs/exportPlan';
 import { useProjectStore, useSettingsStore } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Column } from '../../theme/primitives';
@@ -102,7 +103,10 @@ export function ExportSheet() {
       )}
       <Column>
         {mixdown ? (
-          <MixSummary project={project} tracks={tracks} loops={loops} />
+          <MixSummary
+            tracks={tracks}
+            {...getExportTiming(request, project, loops).stretch}
+          />
         ) : (
           <TrackChecklist
             tracks={tracks}

@@ -2,21 +2,19 @@ import styled from 'styled-components/native';
 import { DividedList } from '../../components/DividedList';
 import { ListRow } from '../../components/ListRow';
 import { TrackIcon } from '../../components/TrackIcon';
-import { getEffectiveSpeed, type LoopSegment } from '../../domain/loops';
 import { getEffectiveGain, getVisibleTracks } from '../../domain/mix';
-import type { Project } from '../../domain/project';
 import { getBaseKind, TRACK_NAMES, type Track } from '../../domain/tracks';
 import { formatPercent, formatPitch, formatSpeed } from '../../format/numbers';
 import { Caption, Fill, NumericText, Row, Text } from '../../theme/primitives';
 
 interface MixSummaryProps {
-  project: Project;
   tracks: readonly Track[];
-  loops: readonly LoopSegment[];
+  speed: number;
+  pitchSemitones: number;
 }
 
 /** What "Current mix" will contain. */
-export function MixSummary({ project, tracks, loops }: MixSummaryProps) {
+export function MixSummary({ tracks, speed, pitchSemitones }: MixSummaryProps) {
   const visibleTracks = getVisibleTracks(tracks);
 
   return (
@@ -53,17 +51,11 @@ export function MixSummary({ project, tracks, loops }: MixSummaryProps) {
       )}
       <ListRow
         title="Speed"
-        trailing={
-          <NumericText>
-            {formatSpeed(getEffectiveSpeed(project, loops))}
-          </NumericText>
-        }
+        trailing={<NumericText>{formatSpeed(speed)}</NumericText>}
       />
       <ListRow
         title="Pitch"
-        trailing={
-          <NumericText>{formatPitch(project.pitchSemitones)}</NumericText>
-        }
+        trailing={<NumericText>{formatPitch(pitchSemitones)}</NumericText>}
       />
     </DividedList>
   );

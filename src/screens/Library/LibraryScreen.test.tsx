@@ -29,6 +29,14 @@ function getTitles() {
     .map(element => element.props.children);
 }
 
+function requestDeletion() {
+  fireEvent(
+    screen.getByRole('button', { name: /^Blue Hour,/ }),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'delete' } },
+  );
+}
+
 function getDialogButton(name) {
   return within(screen.getByLabelText('Delete “Blue Hour”?')).getByRole(
     'button',
@@ -82,11 +90,7 @@ test('a search without results offers to show all songs', async () => {
 
 test('the delete accessibility action deletes after confirmation', async () => {
   const { user } = await renderLibrary();
-  fireEvent(
-    screen.getByRole('button', { name: /^Blue Hour,/ }),
-    'accessibilityAction',
-    { nativeEvent: { actionName: 'delete' } },
-  );
+  requestDeletion();
 
   await user.press(getDialogButton('Delete'));
 
@@ -95,7 +99,7 @@ test('the delete accessibility action deletes after confirmation', async () => {
 
 test('cancelling the dialog keeps the project', async () => {
   const { user } = await renderLibrary();
-  await pressButton('Delete Blue Hour');
+  requestDeletion();
 
   await user.press(getDialogButton('Cancel'));
 
@@ -107,7 +111,7 @@ test('a failed deletion is reported in the dialog', async () => {
   jest
     .spyOn(services.database, 'executeTransaction')
     .mockRejectedValue(new Error('SQLITE_IOERR'));
-  await pressButton('Delete Blue Hour');
+  requestDeletion();
 
   await user.press(getDialogButton('Delete'));
 

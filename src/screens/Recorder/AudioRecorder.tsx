@@ -22,6 +22,7 @@ export function AudioRecorder() {
   }
 
   function startTake() {
+    setLevels(INITIAL_LEVELS);
     take.startTake({
       startRecording: options =>
         audioRecorder.startRecording({ ...options, onLevel: appendLevel }),
@@ -40,7 +41,9 @@ export function AudioRecorder() {
           </ElapsedTime>
           <Caption $align="center">of {formatTime(MAX_DURATION_MS)}</Caption>
         </Column>
-        <LevelHistory levels={levels} />
+        <LevelHistory
+          levels={take.status === 'ready' ? INITIAL_LEVELS : levels}
+        />
         <LevelMeter level={isRecording ? levels[levels.length - 1] : 0} />
       </Display>
     </RecorderLayout>

@@ -15,6 +15,11 @@ import { RecorderHeader } from './RecorderHeader';
 import { SaveControls } from './SaveControls';
 import { TakeNotice } from './TakeNotice';
 
+interface DiscardRequest {
+  /** The navigation that waits for the answer. A retake has none. */
+  exitAction?: NavigationAction;
+}
+
 interface RecorderLayoutProps {
   take: TakeState;
   canStart: boolean;
@@ -32,14 +37,16 @@ export function RecorderLayout({
 }: RecorderLayoutProps) {
   const navigation = useNavigation();
   const { status, savedProjectId } = take;
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+  const [discardRequest, setDiscardRequest] = useState<DiscardRequest | null>(
     null,
   );
   const hasUnsavedTake =
     status !== 'loading' && status !== 'ready' && status !== 'saved';
   const isRecording = status === 'recording';
 
-  usePreventRemove(hasUnsavedTake, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedTake, ({ data }) =>
+    setDiscardRequest({ exitAction: data.action }),
+  );
 
   useEffect(() => {
     if (savedProjectId !== null) {
@@ -49,10 +56,12 @@ export function RecorderLayout({
     }
   }, [navigation, savedProjectId]);
 
-  async function discardTakeAndLeave(action: NavigationAction) {
-    setBlockedAction(null);
+  async function discardTake({ exitAction }: DiscardRequest) {
+    setDiscardRequest(null);
     await take.discardTake();
-    navigation.dispatch(action);
+    if (exitAction) {
+      navigation.dispatch(exitAction);
+    }
   }
 
   return (
@@ -63,7 +72,7 @@ export function RecorderLayout({
         <TakeNotice take={take} />
         <Controls>
           {status === 'stopped' || status === 'saving' || status === 'saved' ? (
-            <SaveControls take={take} />
+            <SaveControls take={take} onRetake={() => setDiscardRequest({})} />
           ) : (
             <RecordButton
               isRecording={isRecording}
@@ -73,15 +82,15 @@ export function RecorderLayout({
           )}
         </Controls>
       </Content>
-      {blockedAction && (
+      {discardRequest && (
         <ConfirmDialog
           isVisible={isRecording || status === 'stopped'}
           title="Discard this take?"
           description="The recording will be deleted. This can’t be undone."
           cancelLabel="Keep"
           confirmLabel="Discard"
-          onCancel={() => setBlockedAction(null)}
-          onConfirm={() => discardTakeAndLeave(blockedAction)}
+          onCancel={() => setDiscardRequest(null)}
+          onConfirm={() => discardTake(discardRequest)}
         />
       )}
     </>

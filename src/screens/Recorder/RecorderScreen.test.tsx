@@ -145,6 +145,21 @@ test('Cancel deletes the take after confirmation', async () => {
   expect(await listFiles(services.fileSystem.documentsDirectory)).toEqual([]);
 });
 
+test('Retake discards the take and allows another', async () => {
+  await startTake();
+  await pressButton('Stop recording');
+
+  await pressButton('Retake');
+  await pressButton('Discard');
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'Start recording',
+      disabled: false,
+    }),
+  ).toBeVisible();
+});
+
 test('declining to discard continues the recording', async () => {
   await startTake();
 

@@ -1,18 +1,34 @@
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { TakeState } from '../../state/takeStore';
-import { Caption, Column } from '../../theme/primitives';
+import { Caption, Column, Fill, Row } from '../../theme/primitives';
 
-export function SaveControls({ take }: { take: TakeState }) {
+interface SaveControlsProps {
+  take: TakeState;
+  onRetake(): void;
+}
+
+export function SaveControls({ take, onRetake }: SaveControlsProps) {
   if (take.status === 'stopped') {
     return (
-      <Button
-        variant="primary"
-        isLarge
-        icon="check"
-        label="Save"
-        onPress={take.saveTake}
-      />
+      <Row $gap={8}>
+        <Button
+          variant="neutral"
+          isLarge
+          icon="restart"
+          label="Retake"
+          onPress={onRetake}
+        />
+        <Fill>
+          <Button
+            variant="primary"
+            isLarge
+            icon="check"
+            label="Save"
+            onPress={take.saveTake}
+          />
+        </Fill>
+      </Row>
     );
   }
   return (

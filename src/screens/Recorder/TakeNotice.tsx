@@ -7,16 +7,15 @@ const STOP_NOTICES: Record<
 > = {
   interruption: {
     message: 'Recording was interrupted',
-    detail: 'Everything up to that point is kept. Save it to use it.',
+    detail: 'Everything up to that point is kept.',
   },
   durationLimit: {
     message: 'You reached the 20-minute limit',
-    detail: 'The whole take is kept. Save it to use it.',
+    detail: 'The whole take is kept.',
   },
   appExit: {
     message: 'You have an unsaved take',
-    detail:
-      'Partwise closed before it was saved. Save it now, or cancel to discard it.',
+    detail: 'Partwise closed before it was saved.',
   },
 };
 

@@ -1,3 +1,4 @@
+import styled from 'styled-components/native';
 import { DividedList } from '../../components/DividedList';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -92,13 +93,19 @@ function SettingRow<Name extends keyof Settings>({
     <ListRow
       title={title}
       trailing={
-        <SegmentedControl
-          aria-label={title}
-          options={options}
-          value={value}
-          onChange={nextValue => updateSettings({ [name]: nextValue })}
-        />
+        <ControlFrame>
+          <SegmentedControl
+            aria-label={title}
+            options={options}
+            value={value}
+            onChange={nextValue => updateSettings({ [name]: nextValue })}
+          />
+        </ControlFrame>
       }
     />
   );
 }
+
+const ControlFrame = styled.View`
+  min-width: 188px;
+`;

@@ -1,11 +1,24 @@
 import { useCallback, useEffect, type ReactNode } from 'react';
 import type { Services } from '../../services';
-import { loadStores } from '../../state/stores';
+import { loadStores, type Stores } from '../../state/stores';
 import { StoresContext } from '../../state/StoresContext';
 import { useAsyncValue } from '../../state/useAsyncValue';
 import { AppThemeProvider } from '../../theme/AppThemeProvider';
 import { ErrorScreen } from './ErrorScreen';
 import { LoadingScreen } from './LoadingScreen';
+
+const storesByServices = new WeakMap<Services, Promise<Stores>>();
+
+/**
+ * Android remounts the app when it recreates the Activity, while playback and jobs go on.
+ * A second start-up would delete the files of those jobs.
+ */
+function loadStoresOnce(services: Services): Promise<Stores> {
+  const stores = storesByServices.get(services) ?? loadStores(services);
+  storesByServices.set(services, stores);
+  stores.catch(() => storesByServices.delete(services));
+  return stores;
+}
 
 interface StoresProviderProps {
   services: Services;
@@ -15,7 +28,7 @@ interface StoresProviderProps {
 /** Loads the stores, and shows the start-up screens until `children` can render. */
 export function StoresProvider({ services, children }: StoresProviderProps) {
   const [stores, reloadStores] = useAsyncValue(
-    useCallback(() => loadStores(services), [services]),
+    useCallback(() => loadStoresOnce(services), [services]),
   );
   const isLoading = stores.status === 'loading';
 
