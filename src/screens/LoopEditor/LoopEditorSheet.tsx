@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import {
+  ConfirmDialog,
+  waitForDialogDismissal,
+} from '../../components/ConfirmDialog';
 import { NameField } from '../../components/NameField';
 import { Sheet } from '../../components/Sheet';
 import { SpeedSlider } from '../../components/SpeedSlider';
@@ -34,6 +37,13 @@ export function LoopEditorSheet({ route }: ScreenProps<'LoopEditor'>) {
     return null;
   }
 
+  async function confirmDeletion() {
+    setIsConfirmingDeletion(false);
+    await waitForDialogDismissal();
+    closeSheet();
+    deleteLoop(loopId);
+  }
+
   return (
     <Sheet
       title="Edit loop"
@@ -47,7 +57,9 @@ export function LoopEditorSheet({ route }: ScreenProps<'LoopEditor'>) {
             aria-label="Delete loop"
             onPress={() => setIsConfirmingDeletion(true)}
           />
-          <PreviewButton loop={loop} />
+          <Fill>
+            <PreviewButton loop={loop} />
+          </Fill>
           <Fill>
             <Button
               variant="primary"
@@ -73,10 +85,7 @@ export function LoopEditorSheet({ route }: ScreenProps<'LoopEditor'>) {
         title={`Delete “${loop.name}”?`}
         description="The loop is removed from this project. The audio stays as it is."
         confirmLabel="Delete"
-        onConfirm={() => {
-          closeSheet();
-          deleteLoop(loopId);
-        }}
+        onConfirm={confirmDeletion}
         onCancel={() => setIsConfirmingDeletion(false)}
       />
     </Sheet>
@@ -117,7 +126,7 @@ function SpeedOverrideField({ loop }: { loop: LoopSegment }) {
     <Column>
       <SwitchRow
         title="Own speed"
-        subtitle="Replaces the song's speed while this loop repeats"
+        subtitle="Replaces the song’s speed while this loop repeats"
         isOn={loop.speedOverride !== null}
         onChange={isOn =>
           editLoop(loop.id, { speedOverride: isOn ? projectSpeed : null })
@@ -143,7 +152,6 @@ function PreviewButton({ loop }: { loop: LoopSegment }) {
   return (
     <Button
       isLarge
-      icon={isPlaying ? 'pause' : 'play'}
       label={isPlaying ? 'Pause' : 'Listen'}
       onPress={() => (isPlaying ? pause() : playLoop(loop))}
     />

@@ -25,7 +25,6 @@ export function LoopList() {
         overDrag="vertical"
         enableActiveItemSnap={false}
         activeItemScale={1.02}
-        activeItemShadowOpacity={0}
         onDragEnd={({ fromIndex, toIndex }) => moveLoop(fromIndex, toIndex)}
       />
     </Animated.ScrollView>

@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import {
+  ConfirmDialog,
+  waitForDialogDismissal,
+} from '../../components/ConfirmDialog';
 import { DeleteProjectDialog } from '../../components/DeleteProjectDialog';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -24,9 +27,10 @@ export function ProjectMenuSheet({ navigation }: ScreenProps<'ProjectMenu'>) {
   const hasTracks = useProjectStore(state => state.tracks.length > 0);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  function closeDeleteDialog() {
+  async function closeDeleteDialog() {
     setIsConfirmingDeletion(false);
     if (projectStore.getState().status === 'closed') {
+      await waitForDialogDismissal();
       navigation.popToTop();
     }
   }
@@ -71,6 +75,13 @@ function TrackActions({
   const separateProject = useJobStore(state => state.separateProject);
   const [isConfirming, setIsConfirming] = useState(false);
 
+  async function confirmSeparation() {
+    separateProject(projectId);
+    setIsConfirming(false);
+    await waitForDialogDismissal();
+    onDone();
+  }
+
   return (
     <>
       {presets.map(({ id, label, icon, disabled, onPress }) => (
@@ -96,10 +107,7 @@ function TrackActions({
         title="Separate again?"
         description="New tracks will replace the current ones, and detail tracks will be removed. Your loops and chords stay."
         confirmLabel="Separate"
-        onConfirm={() => {
-          separateProject(projectId);
-          onDone();
-        }}
+        onConfirm={confirmSeparation}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -56,7 +56,6 @@ export function Fader({
   const isThumbBehindText =
     barWidth < freeSpace.x + THUMB_WIDTH ||
     barWidth > freeSpace.x + freeSpace.width;
-  const barColor = isAudible ? color : 'inactive';
   const textColor = isAudible ? 'textPrimary' : 'textSecondary';
   const volumeText = (
     <NumericText $size={isNarrow ? 'small' : 'caption'} $color={textColor}>
@@ -77,18 +76,23 @@ export function Fader({
       >
         <DetentMark />
         <Bar
-          $color={barColor}
-          $isThumbFaint={isThumbBehindText}
+          $color={color}
+          $fillOpacity={isAudible ? 0.24 : 0.08}
+          $thumbOpacity={isAudible && !isThumbBehindText ? 1 : 0.3}
           style={{ width: barWidth }}
         />
         <Content>
-          <TrackIcon kind={kind} color={barColor} size={20} />
+          <TrackIcon
+            kind={kind}
+            color={isAudible ? color : 'inactive'}
+            size={20}
+          />
           <Labels>
             <Text
               $size={isNarrow ? 'caption' : 'body'}
               $weight="medium"
               $color={textColor}
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {TRACK_NAMES[kind]}
             </Text>
@@ -117,17 +121,21 @@ const DetentMark = styled.View`
   background-color: ${({ theme }) => theme.colors.inactive};
 `;
 
-const Bar = styled.View<{ $color: ColorName; $isThumbFaint: boolean }>`
+const Bar = styled.View<{
+  $color: ColorName;
+  $fillOpacity: number;
+  $thumbOpacity: number;
+}>`
   position: absolute;
   top: 0;
   bottom: 0;
   left: 0;
   min-width: ${THUMB_WIDTH}px;
   border-right-width: ${THUMB_WIDTH}px;
-  border-color: ${({ theme, $color, $isThumbFaint }) =>
-    applyOpacity(theme.colors[$color], $isThumbFaint ? 0.3 : 1)};
-  background-color: ${({ theme, $color }) =>
-    applyOpacity(theme.colors[$color], 0.24)};
+  border-color: ${({ theme, $color, $thumbOpacity }) =>
+    applyOpacity(theme.colors[$color], $thumbOpacity)};
+  background-color: ${({ theme, $color, $fillOpacity }) =>
+    applyOpacity(theme.colors[$color], $fillOpacity)};
 `;
 
 const Content = styled(Row)`

@@ -1,6 +1,7 @@
+import styled from 'styled-components/native';
 import { getBaseTracks } from '../../../domain/tracks';
 import { useProjectStore } from '../../../state/StoresContext';
-import { Column, Fill, Row } from '../../../theme/primitives';
+import { Column, Row } from '../../../theme/primitives';
 import { Chip } from '../Chip';
 import { TrackGroup } from './TrackGroup';
 import { useMixPresets } from './useMixPresets';
@@ -17,17 +18,21 @@ export function Mixer() {
       </Column>
       <Row $gap={8}>
         {presets.map(({ id, label, icon, disabled, onPress }) => (
-          <Fill key={id}>
-            <Chip
-              isOutlined
-              label={label}
-              icon={icon}
-              disabled={disabled}
-              onPress={onPress}
-            />
-          </Fill>
+          <PresetChip
+            key={id}
+            isOutlined
+            label={label}
+            icon={icon}
+            disabled={disabled}
+            onPress={onPress}
+          />
         ))}
       </Row>
     </Column>
   );
 }
+
+const PresetChip = styled(Chip)`
+  flex-grow: 1;
+  flex-shrink: 1;
+`;

@@ -119,7 +119,7 @@ function SplitButton({ track, isSplit }: { track: Track; isSplit: boolean }) {
 
 function describeJob({ status, progress }: Job): string {
   return {
-    waiting: 'Waiting',
+    waiting: 'Wait',
     running: formatPercent(progress),
     failed: 'Failed',
   }[status];
@@ -137,7 +137,7 @@ const DetailSwitch = styled(Touchable)`
   align-items: center;
   gap: 8px;
   min-height: ${MIN_TOUCH_SIZE}px;
-  padding-left: 8px;
+  padding: 0 4px 0 8px;
 `;
 
 const NestedRows = styled(Fill)`

@@ -26,7 +26,7 @@ export function SeparationCard({ peaks }: { peaks: Uint8Array }) {
     return (
       <Card>
         <JobProgress
-          title={job.status === 'waiting' ? 'Waiting' : 'Separating'}
+          title={job.status === 'waiting' ? 'In the queue' : 'Separating'}
           job={job}
         >
           {isShort ? undefined : (

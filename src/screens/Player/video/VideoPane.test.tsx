@@ -29,7 +29,7 @@ test('the video follows a seek', async () => {
 });
 
 test('the video plays at the speed chosen in the Speed and pitch sheet', async () => {
-  const { player, video } = await renderVideoPlayer();
+  const { video } = await renderVideoPlayer();
   await pressButton('Play');
 
   await pressButton('Speed 1.00×, pitch 0');

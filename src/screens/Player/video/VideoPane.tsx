@@ -2,24 +2,24 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
-import { Touchable } from '../../../components/Touchable';
 import { resolveUri } from '../../../jobs/projectFiles';
 import { useServices } from '../../../state/StoresContext';
 import { useOpenProject } from '../../../state/useOpenProject';
 import { RADII } from '../../../theme/tokens';
+import { useIsPortrait } from './useIsPortrait';
 import { useVideoSync } from './useVideoSync';
 
 // Fractions of the window's height.
 const NORMAL_HEIGHT = 0.24;
 const ENLARGED_HEIGHT = 0.52;
 
-/** The project's picture, muted and in sync with the mix. A tap enlarges it. */
+/** The project's picture, muted and in sync with the mix. A portrait video can be enlarged. */
 export function VideoPane() {
   const { VideoView, fileSystem } = useServices();
   const sourceUri = useOpenProject(project => project.sourceUri);
   const syncProps = useVideoSync();
+  const isPortrait = useIsPortrait();
   const { height } = useWindowDimensions();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
@@ -43,35 +43,35 @@ export function VideoPane() {
 
   return (
     <Frame
-      aria-label={isEnlarged ? 'Shrink video' : 'Enlarge video'}
       style={{
         height: height * (isEnlarged ? ENLARGED_HEIGHT : NORMAL_HEIGHT),
       }}
-      onPress={() => setIsEnlarged(!isEnlarged)}
     >
       <VideoView
         {...syncProps}
         path={resolveUri(fileSystem, sourceUri)}
         onError={() => setHasFailed(true)}
       />
-      <SizeIndicator>
-        <Icon name={isEnlarged ? 'arrow-collapse' : 'arrow-expand'} size={16} />
-      </SizeIndicator>
+      {isPortrait && (
+        <SizeButton
+          variant="plain"
+          icon={isEnlarged ? 'arrow-collapse' : 'arrow-expand'}
+          aria-label={isEnlarged ? 'Shrink video' : 'Enlarge video'}
+          onPress={() => setIsEnlarged(!isEnlarged)}
+        />
+      )}
     </Frame>
   );
 }
 
-const Frame = styled(Touchable)`
+const Frame = styled.View`
   overflow: hidden;
   border-radius: ${RADII.card}px;
   background-color: ${({ theme }) => theme.colors.panel};
 `;
 
-const SizeIndicator = styled.View`
+const SizeButton = styled(Button)`
   position: absolute;
-  right: 8px;
-  bottom: 8px;
-  padding: 6px;
-  border-radius: ${RADII.control}px;
-  background-color: ${({ theme }) => theme.colors.field};
+  right: 0;
+  bottom: 0;
 `;
