@@ -140,7 +140,7 @@ function createRepository({
           projectId,
           beats.map((beat, beatIndex) => ({
             ...beat,
-            id: createId(),
+            id: `${projectId}.${beatIndex}`,
             projectId,
             beatIndex,
           })),

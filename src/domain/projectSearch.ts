@@ -1,4 +1,6 @@
-import Fuse from 'fuse.js';
+import { chunk, delay } from 'es-toolkit';
+import Fuse, { type FuseResult } from 'fuse.js';
+import { throwIfAborted } from './errors';
 import type { Project } from './project';
 import type { Settings } from './settings';
 
@@ -15,25 +17,44 @@ const COMPARATORS: Record<
   title: (first, second) => titleCollator.compare(first.title, second.title),
 };
 
-/** Returns the projects whose title resembles `query`, best match first, or all of them in `sortOrder`. */
-export function searchProjects(
+/** The titles that are matched between two yields of the JS thread. */
+export const SEARCH_BATCH_SIZE = 100;
+
+const SEARCH_OPTIONS = {
+  keys: ['title'],
+  threshold: 0.3,
+  includeScore: true,
+  ignoreLocation: true,
+  ignoreDiacritics: true,
+  // Equally good matches then tie, and keep their order.
+  ignoreFieldNorm: true,
+};
+
+export function sortProjects(
   projects: readonly Project[],
-  query: string,
   sortOrder: SortOrder,
 ): Project[] {
-  const sortedProjects = [...projects].sort(COMPARATORS[sortOrder]);
-  const pattern = query.trim();
-  if (pattern === '') {
-    return sortedProjects;
-  }
+  return [...projects].sort(COMPARATORS[sortOrder]);
+}
 
-  const index = new Fuse(sortedProjects, {
-    keys: ['title'],
-    threshold: 0.3,
-    ignoreLocation: true,
-    ignoreDiacritics: true,
-    // Equally good matches then tie, and keep `sortOrder`.
-    ignoreFieldNorm: true,
-  });
-  return index.search(pattern).map(({ item }) => item);
+/**
+ * Returns the projects whose title resembles the non-blank `pattern`, best match first.
+ * Throws CancellationError if `signal` aborts between two batches.
+ */
+export async function searchProjects(
+  projects: readonly Project[],
+  pattern: string,
+  signal: AbortSignal,
+): Promise<Project[]> {
+  const results: FuseResult<Project>[] = [];
+  for (const [index, batch] of chunk(projects, SEARCH_BATCH_SIZE).entries()) {
+    if (index > 0) {
+      await delay(0);
+      throwIfAborted(signal);
+    }
+    results.push(...new Fuse(batch, SEARCH_OPTIONS).search(pattern));
+  }
+  return results
+    .sort((first, second) => first.score! - second.score!)
+    .map(({ item }) => item);
 }

@@ -1,3 +1,4 @@
+import memoize from 'es-toolkit/compat/memoize';
 import type { Chord } from '../domain/chords';
 import type { Project } from '../domain/project';
 import { formatChordName, formatChordNumeral } from './chordSymbols';
@@ -70,9 +71,14 @@ export function getDisplayedChord(chord: Chord, display: ChordDisplay): Chord {
 }
 
 /** Formats a stored chord. Without a key there are no numerals, so it gives the name. */
-export function formatChord(chord: Chord, display: ChordDisplay): string {
-  const displayedChord = getDisplayedChord(chord, display);
-  return display.showsNumerals && display.shapeKey !== null
-    ? formatChordNumeral(displayedChord, display.shapeKey)
-    : formatChordName(displayedChord);
-}
+export const formatChord = memoize(
+  (chord: Chord, display: ChordDisplay): string => {
+    const displayedChord = getDisplayedChord(chord, display);
+    return display.showsNumerals && display.shapeKey !== null
+      ? formatChordNumeral(displayedChord, display.shapeKey)
+      : formatChordName(displayedChord);
+  },
+  // Spelling is slow without a JIT, and a song repeats few chords over thousands of beats.
+  ({ root, quality, bass }, { shapeKey, semitones, showsNumerals }) =>
+    [root, quality, bass, shapeKey, semitones, showsNumerals].join(),
+);

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import type { Beat, ChordCorrection } from '../domain/chords';
 import { createId } from '../domain/id';
 import type { TimeRange } from '../domain/loops';
@@ -24,20 +25,20 @@ export function applyCorrections<T extends Beat>(
   corrections: readonly ChordCorrection[],
   durationMs: number,
 ): (T & { isCorrected: boolean })[] {
+  // Corrections never overlap, so one pass over both sorted lists pairs them.
+  const sortedCorrections = sortBy(corrections, ['startMs']);
+  let correctionIndex = -1;
+
   return beats.map((beat, index) => {
     const range = getBeatRange(beats, index, index + 1, durationMs);
     const midpointMs = (range.startMs + range.endMs) / 2;
-    const correction = corrections.find(
-      ({ startMs, endMs }) => startMs <= midpointMs && midpointMs < endMs,
-    );
-    const { root, quality, bass } = correction ?? beat;
-    return {
-      ...beat,
-      root,
-      quality,
-      bass,
-      isCorrected: correction !== undefined,
-    };
+    while (sortedCorrections[correctionIndex + 1]?.startMs <= midpointMs) {
+      correctionIndex++;
+    }
+    const correction = sortedCorrections[correctionIndex];
+    const isCorrected = correctionIndex >= 0 && midpointMs < correction.endMs;
+    const { root, quality, bass } = isCorrected ? correction : beat;
+    return { ...beat, root, quality, bass, isCorrected };
   });
 }
 

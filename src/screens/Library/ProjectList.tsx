@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -7,11 +7,10 @@ import { DeleteProjectDialog } from '../../components/DeleteProjectDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import type { Project } from '../../domain/project';
-import { searchProjects } from '../../domain/projectSearch';
-import { useLibraryStore, useSettingsStore } from '../../state/StoresContext';
 import { Divider } from '../../theme/primitives';
 import { SCREEN_MARGIN } from '../../theme/tokens';
 import { ProjectRow } from './ProjectRow';
+import { useMatchingProjects } from './useMatchingProjects';
 
 interface ProjectListProps {
   query: string;
@@ -20,15 +19,8 @@ interface ProjectListProps {
 
 export function ProjectList({ query, onClearQuery }: ProjectListProps) {
   const insets = useSafeAreaInsets();
-  const projects = useLibraryStore(state => state.projects);
-  const sortOrder = useSettingsStore(state => state.sortOrder);
+  const matches = useMatchingProjects(query);
   const [projectToDelete, setProjectToDelete] = useState<Project | null>(null);
-
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(
-    () => searchProjects(projects, deferredQuery, sortOrder),
-    [projects, deferredQuery, sortOrder],
-  );
 
   return (
     <>
@@ -44,7 +36,7 @@ export function ProjectList({ query, onClearQuery }: ProjectListProps) {
               <Icon name="magnify" color="textSecondary" size={48} />
             }
             title="No matching songs"
-            description={`No title in your library is like “${deferredQuery.trim()}”.`}
+            description={`No title in your library is like “${query.trim()}”.`}
           >
             <Button label="Show all songs" onPress={onClearQuery} />
           </EmptyState>
