@@ -59,11 +59,15 @@ test('downloads a model in ranges', async () => {
   expect(await services.fileSystem.computeSha256(path)).toBe(entry.sha256);
   expect(
     services.modelHost.requests.slice(1).map(({ range }) => range),
-  ).toEqual([
-    'bytes=0-1999999',
-    'bytes=2000000-3999999',
-    'bytes=4000000-4999999',
-  ]);
+  ).toEqual(
+    Array.from(
+      { length: entry.sizeBytes / RANGE_SIZE_BYTES },
+      (_, index) =>
+        `bytes=${index * RANGE_SIZE_BYTES}-${
+          (index + 1) * RANGE_SIZE_BYTES - 1
+        }`,
+    ),
+  );
 });
 
 test('progress rises to 1', async () => {

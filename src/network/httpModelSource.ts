@@ -8,8 +8,11 @@ import {
 import { parseManifest, resolveUrl } from './manifest';
 import { sendGetRequest } from './sendGetRequest';
 
-/** React Native buffers a whole response as base64, so a model arrives in ranges. */
-export const RANGE_SIZE_BYTES = 2_000_000;
+/**
+ * React Native decodes a whole response from base64 on the JS thread, so a model arrives
+ * in ranges that each decode in under 50 ms.
+ */
+export const RANGE_SIZE_BYTES = 125_000;
 
 const HTTP_PARTIAL_CONTENT = 206;
 

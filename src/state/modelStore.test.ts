@@ -6,6 +6,7 @@ import {
 } from '../../dev/testing';
 import { OfflineError } from '../domain/offlineError';
 import { resolveUri } from '../jobs/projectFiles';
+import { RANGE_SIZE_BYTES } from '../network/httpModelSource';
 import { findModel } from './modelStore';
 import { loadStores } from './stores';
 
@@ -63,7 +64,7 @@ test('a download reports progress and ends ready', async () => {
 test('a double tap downloads once', async () => {
   await Promise.all([downloadModel(), downloadModel()]);
 
-  expect(countRangeRequests()).toBe(3);
+  expect(countRangeRequests()).toBe(FAKE_MODEL_SIZE_BYTES / RANGE_SIZE_BYTES);
 });
 
 test('offline, the message appears and the model stays absent', async () => {
