@@ -109,6 +109,17 @@ test.each([8000, 48000, 192000])(
   },
 );
 
+test('a 48 kHz MP4 is resampled by the decoder, not in JS', async () => {
+  const decodeFile = jest.spyOn(services.audioDecoder, 'decodeFile');
+
+  await importBytes(
+    'take.mp4',
+    await createVideoFile(createSineWav({ sampleRate: 48000 })),
+  );
+
+  expect(decodeFile).toHaveBeenCalledWith(expect.any(String), SAMPLE_RATE);
+});
+
 test.each([
   ['actually a wav.M4A', 'actually a wav'],
   ['100% Café #2 🎸.WAV', '100% Café #2 🎸'],
