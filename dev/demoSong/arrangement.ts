@@ -1,4 +1,5 @@
 import type { BaseTrackKind } from '../../src/domain/tracks';
+import { measureRms } from '../common/signalMath';
 import { renderCymbal, renderKick, renderSnare } from './drums';
 import {
   renderBassNote,
@@ -41,16 +42,16 @@ function getRhythm(barIndex: number, startBeats: readonly number[]) {
 /** Returns the notes that each track plays in one bar. */
 export const BAR_RENDERERS: Record<BaseTrackKind, BarRenderer> = {
   vocals: (barIndex, getNoise) =>
-    BARS[barIndex].melody.map(([startBeat, beatCount, pitch, syllable]) => ({
-      startBeat,
-      gain: 1,
-      signal: renderSungNote(
+    BARS[barIndex].melody.map(([startBeat, beatCount, pitch, syllable]) => {
+      const signal = renderSungNote(
         convertPitchToFrequency(pitch),
         beatCount * BEAT_DURATION,
         syllable,
         getNoise,
-      ),
-    })),
+      );
+      // Without this gain, a note whose harmonic meets a formant is far louder than the rest.
+      return { startBeat, gain: 1 / measureRms(signal), signal };
+    }),
 
   drums(barIndex, getNoise) {
     const playDrum = (

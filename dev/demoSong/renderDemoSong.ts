@@ -23,7 +23,7 @@ const CHANNEL_STRIPS = {
 };
 
 /** Returns the left and right channels of one track. */
-function renderDemoTrack(kind: BaseTrackKind): Float32Array[] {
+export function renderDemoTrack(kind: BaseTrackKind): Float32Array[] {
   const drySignal = new Float32Array(DURATION_SECONDS * SAMPLE_RATE);
   const getNoise = createNoiseSource();
   BARS.forEach((_, barIndex) => {

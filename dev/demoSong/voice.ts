@@ -20,6 +20,7 @@ const FORMANTS: Record<string, number[]> = {
   s: [380, 1600, 2700, 3600, 4700],
 };
 const FORMANT_BANDWIDTHS = [130, 120, 160, 220, 300];
+const HIGH_BAND_GAIN = 8;
 const CONSONANT_DURATION = 0.07;
 const GLOTTAL_OPEN_FRACTION = 0.6;
 
@@ -35,12 +36,14 @@ export function renderSungNote(
   const resonators = FORMANT_BANDWIDTHS.map(createResonator);
   const filterHiss = createResonator(2500);
   const smoothJitter = createLowPassFilter(12);
+  const getLowBand = createLowPassFilter(2500);
   let phase = 0;
 
   const signal = generateSignal(duration + 0.04, time => {
     const jitter = 0.3 * smoothJitter(getNoise());
     phase =
       (phase + (frequency * (getPitchRatio(time) + jitter)) / SAMPLE_RATE) % 1;
+    const pulse = getGlottalPulse(phase) + 0.02 * getNoise();
     const vowelWeight = Math.min(time / CONSONANT_DURATION, 1);
     const voice = resonators.reduce(
       (sample, filterSample, index) =>
@@ -49,7 +52,7 @@ export function renderSungNote(
           vowelWeight * vowelFormants[index] +
             (1 - vowelWeight) * startFormants[index],
         ),
-      getGlottalPulse(phase) + 0.03 * getNoise(),
+      pulse + HIGH_BAND_GAIN * (pulse - getLowBand(pulse)),
     );
     return syllable[0] === 's'
       ? vowelWeight ** 3 * voice +
