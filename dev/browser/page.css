@@ -48,6 +48,11 @@ body {
   object-fit: cover;
 }
 
+/* Metro resolves `Platform.select` to its `native` key here too, which adds an iOS shadow to sortable rows. */
+[style*='drop-shadow'] {
+  box-shadow: none !important;
+}
+
 #splash-screen {
   position: absolute;
   inset: 0;
