@@ -1,0 +1,1 @@
+"""Renders multitrack songs with exact stem labels from sampled instruments."""

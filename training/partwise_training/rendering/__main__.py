@@ -1,0 +1,73 @@
+"""Command line: python -m partwise_training.rendering --help"""
+
+import csv
+import tempfile
+from pathlib import Path
+from typing import Annotated
+
+import numpy as np
+import typer
+from numpy.random import Generator
+
+from partwise_training.audio import SAMPLE_RATE, Samples
+from partwise_training.rendering.distributions import choose_item
+from partwise_training.rendering.library import Library, read_mono
+from partwise_training.rendering.opus import write_opus
+from partwise_training.rendering.song import render_song
+from partwise_training.separation.prepare import find_stem_files
+from partwise_training.separation.sampler import RENDERED_SOURCE_PREFIX
+
+INSTRUMENT_LICENSE = "Open sample libraries"
+MANIFEST_COLUMNS = ("path", "seconds", "source", "license")
+
+
+def render_corpus(
+    library_directory: Annotated[Path, typer.Argument(exists=True, file_okay=False)],
+    stem_directories: Annotated[list[Path], typer.Argument(exists=True, file_okay=False)],
+    output_directory: Annotated[Path, typer.Option()],
+    song_count: int = 400,
+    first_seed: int = 0,
+    seconds: Annotated[float, typer.Option(min=2)] = 12,
+) -> None:
+    """Render songs around the lead_vocal stems of STEM_DIRECTORIES. Existing songs are kept."""
+    stem_files = [file for directory in stem_directories for file in find_stem_files(directory)]
+    takes = [file for file in stem_files if file.label == "lead_vocal" and not file.song]
+    if not takes:
+        raise typer.BadParameter("no solo/lead_vocal/SOURCE/* files", param_hint="STEM_DIRECTORIES")
+    for seed in range(first_seed, first_seed + song_count):
+        song_path = f"songs/{RENDERED_SOURCE_PREFIX}-{seed:04}"
+        if not (output_directory / song_path).exists():
+            rng = np.random.default_rng(seed)
+            take = choose_item(rng, takes)
+            singing = _read_excerpt(rng, take.path, seconds)
+            stems = render_song(rng, Library(library_directory), singing)
+            _write_song(output_directory, song_path, stems, take.license)
+
+
+def _read_excerpt(rng: Generator, path: Path, seconds: float) -> Samples:
+    """Return a random excerpt of `path`, looped if the file is shorter than `seconds`."""
+    samples, frame_count = read_mono(path), round(seconds * SAMPLE_RATE)
+    start = rng.integers(max(1, len(samples) - frame_count))
+    return np.resize(samples[start:], frame_count)
+
+
+def _write_song(
+    output_directory: Path, song_path: str, stems: dict[str, Samples], vocal_license: str
+) -> None:
+    """Append to the manifest and publish the song by a rename, so no reader sees part of it."""
+    (output_directory / song_path).parent.mkdir(parents=True, exist_ok=True)
+    with tempfile.TemporaryDirectory(dir=output_directory) as staging_directory:
+        with (output_directory / "manifest.csv").open("a", newline="") as manifest:
+            writer = csv.writer(manifest)
+            if not manifest.tell():
+                writer.writerow(MANIFEST_COLUMNS)
+            for label, stem in stems.items():
+                path = f"{song_path}/{label}.opus"
+                write_opus(Path(staging_directory, path), stem)
+                terms = vocal_license if label.endswith("_vocal") else INSTRUMENT_LICENSE
+                writer.writerow((path, len(stem) / SAMPLE_RATE, RENDERED_SOURCE_PREFIX, terms))
+        Path(staging_directory, song_path).rename(output_directory / song_path)
+
+
+if __name__ == "__main__":
+    typer.run(render_corpus)
