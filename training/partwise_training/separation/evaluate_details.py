@@ -1,0 +1,130 @@
+"""Scores of a detail model: python -m partwise_training.separation.evaluate_details --help"""
+
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, field
+from functools import partial
+from itertools import combinations
+from pathlib import Path
+from statistics import median
+from typing import Annotated
+
+import numpy as np
+import typer
+
+from partwise_training.audio import SAMPLE_RATE, Samples, read_audio
+from partwise_training.separation.backends import (
+    Backend,
+    Tracks,
+    separate_with_app,
+    separate_with_pytorch,
+)
+from partwise_training.separation.detail_tasks import DETAIL_TASKS
+from partwise_training.separation.evaluate import measure_energy, measure_sdr, sum_tracks
+from partwise_training.separation.prepare import list_audio_files
+from partwise_training.separation.separator import CHUNK_FRAME_COUNT, load_separator
+from partwise_training.separation.task import Task
+
+TASKS = {task.name: task for task in DETAIL_TASKS}
+PAIRED_STEM_RMS = 0.03
+
+References = dict[tuple[str, ...], Samples]
+"""Stems by the tracks that they belong to. An ambiguous label has several tracks."""
+
+
+def read_recordings(task: Task, songs_directories: Sequence[Path]) -> list[References]:
+    """Return the stems of each song that has a part of `task`."""
+    tracks_by_label = {label: part.tracks for part in task.parts for label in part.labels}
+    songs: dict[Path, References] = defaultdict(dict)
+    for directory in songs_directories:
+        for path in list_audio_files(directory, "*/*"):
+            if path.stem in tracks_by_label:
+                songs[path.parent][tracks_by_label[path.stem]] = read_audio(path)
+    if not songs:
+        raise ValueError(f"No song has a stem with a label in {sorted(tracks_by_label)}")
+    return list(map(_truncate_stems, songs.values()))
+
+
+def pair_stems(recordings: Sequence[References]) -> Iterator[References]:
+    """Yield every two stems of different parts and different songs, at equal levels."""
+    for first_song, second_song in combinations(recordings, 2):
+        for first_tracks, first in first_song.items():
+            for second_tracks, second in second_song.items():
+                if set(first_tracks).isdisjoint(second_tracks):
+                    yield _truncate_stems(
+                        {first_tracks: _cut_excerpt(first), second_tracks: _cut_excerpt(second)}
+                    )
+
+
+def _truncate_stems(references: References) -> References:
+    frame_count = min(map(len, references.values()))
+    return {tracks: stem[:frame_count] for tracks, stem in references.items()}
+
+
+def _cut_excerpt(stem: Samples) -> Samples:
+    """Return the loudest chunk of `stem` at `PAIRED_STEM_RMS`."""
+    starts = range(0, max(1, len(stem) - CHUNK_FRAME_COUNT), 5 * SAMPLE_RATE)
+    excerpt = max((stem[start : start + CHUNK_FRAME_COUNT] for start in starts), key=measure_energy)
+    return excerpt * np.float32(PAIRED_STEM_RMS / np.sqrt(measure_energy(excerpt) / excerpt.size))
+
+
+@dataclass
+class DetailScores:
+    """Per-clip figures by part. A gain is the SDR above that of an equal split, in dB."""
+
+    gains: dict[str, list[float]] = field(default_factory=lambda: defaultdict(list))
+    absent_shares: dict[str, list[float]] = field(default_factory=lambda: defaultdict(list))
+
+    def add_clip(self, references: References, estimates: Tracks) -> None:
+        parent = sum_tracks(references.values())
+        if len(references) > 1:
+            for tracks, reference in references.items():
+                estimate = sum_tracks(estimates[track] for track in tracks)
+                equal_split = parent * np.float32(len(tracks) / len(estimates))
+                gain = measure_sdr(reference, estimate) - measure_sdr(reference, equal_split)
+                self.gains[" + ".join(tracks)].append(gain)
+        for track in set(estimates).difference(*references):
+            share = measure_energy(estimates[track]) / measure_energy(parent)
+            self.absent_shares[track].append(share)
+
+    def format_report(self) -> str:
+        gain_lines = [
+            f"{name}: median gain {median(gains):.2f} dB, minimum {min(gains):.2f} dB"
+            f" ({len(gains)} clips)"
+            for name, gains in sorted(self.gains.items())
+        ]
+        share_lines = [
+            f"absent {name}: median {median(shares):.1%}, maximum {max(shares):.1%}"
+            f" ({len(shares)} clips)"
+            for name, shares in sorted(self.absent_shares.items())
+        ]
+        return "\n".join(gain_lines + share_lines)
+
+
+def score_clips(clips: Sequence[References], backend: Backend) -> DetailScores:
+    scores = DetailScores()
+    parents = [sum_tracks(references.values()) for references in clips]
+    for references, estimates in zip(clips, backend(parents), strict=True):
+        scores.add_clip(references, estimates)
+    return scores
+
+
+def run_evaluation(
+    task: Annotated[str, typer.Argument(help=", ".join(TASKS))],
+    songs_directories: Annotated[list[Path], typer.Argument(exists=True, file_okay=False)],
+    checkpoint: Annotated[Path | None, typer.Option(exists=True, dir_okay=False)] = None,
+) -> None:
+    """Score models/detail/TASK.tflite through the app's code, or a checkpoint through PyTorch."""
+    if task not in TASKS:
+        raise typer.BadParameter(f"expected one of {list(TASKS)}", param_hint="TASK")
+    backend: Backend = partial(separate_with_app, parent=TASKS[task].parent)
+    if checkpoint:
+        backend = partial(separate_with_pytorch, load_separator(checkpoint))
+    recordings = read_recordings(TASKS[task], songs_directories)
+    for title, clips in (("songs", recordings), ("paired stems", list(pair_stems(recordings)))):
+        if clips:
+            print(f"[{title}]\n{score_clips(clips, backend).format_report()}", flush=True)
+
+
+if __name__ == "__main__":
+    typer.run(run_evaluation)
