@@ -1,0 +1,1 @@
+"""The beat, chord and key model: data, network, training, export and evaluation."""

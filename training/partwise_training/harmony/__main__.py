@@ -1,0 +1,95 @@
+"""Commands for the analysis model. Each imports its own dependencies, which differ widely."""
+
+from pathlib import Path
+from typing import Annotated, Literal
+
+import typer
+
+app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+@app.command("render")
+def render_corpus(
+    examples_directory: Path,
+    scores_directory: Annotated[Path, typer.Option(help="One DCML corpus per subdirectory.")],
+    singing_directory: Annotated[Path, typer.Option(help="Unaccompanied singing, as Opus files.")],
+    soundfonts: Annotated[list[Path], typer.Option("--soundfont")],
+    style_directory: Path = Path("/usr/share/mma/lib"),
+    example_count: int = 1400,
+) -> None:
+    """Render chord charts and classical scores into exactly labelled examples."""
+    from partwise_training.harmony.accompaniment import list_styles
+    from partwise_training.harmony.preparation import render_examples
+
+    render_examples(
+        list_styles(style_directory),
+        sorted(scores_directory.glob("*/harmonies/*.tsv")),
+        soundfonts,
+        sorted(singing_directory.rglob("*.opus")),
+        example_count,
+        examples_directory,
+    )
+
+
+@app.command("label")
+def label_corpus(examples_directory: Path, recordings: list[Path]) -> None:
+    """Turn real recordings into model-labelled examples."""
+    from partwise_training.harmony.labelling import Labeller
+    from partwise_training.harmony.preparation import label_recordings
+
+    label_recordings(recordings, Labeller().label_excerpt, examples_directory)
+
+
+@app.command("train")
+def train_model(
+    examples_directory: Path,
+    checkpoint: Path,
+    seconds: float = 360,
+    batch_size: int = 32,
+    device: str = "cpu",
+    initial_checkpoint: Path | None = None,
+) -> None:
+    """Train on the examples that are not held out, for a fixed wall time."""
+    import torch
+
+    from partwise_training.harmony.dataset import Dataset, list_examples
+    from partwise_training.harmony.network import HarmonyNetwork
+    from partwise_training.harmony.training import load_network, train_network
+
+    paths = list_examples(examples_directory, is_held_out=False)
+    if not paths:
+        raise typer.BadParameter(f"examples_directory {examples_directory} has no examples")
+    network = load_network(initial_checkpoint) if initial_checkpoint else HarmonyNetwork()
+    torch.backends.cudnn.benchmark = True
+    network.to(device, memory_format=torch.channels_last)
+    train_network(network, Dataset(paths, torch.device(device)), checkpoint, seconds, batch_size)
+
+
+@app.command("export")
+def export_model(checkpoint: Path, model: Path) -> None:
+    """Write the TFLite file that the app bundles."""
+    from partwise_training.harmony.export import export_network
+    from partwise_training.harmony.training import load_network
+
+    export_network(load_network(checkpoint), model)
+
+
+@app.command("evaluate")
+def evaluate_system(
+    recordings: list[Path], system: Literal["partwise", "librosa", "madmom"] = "partwise"
+) -> None:
+    """Score a system against the .beats, .lab and .key files beside the recordings."""
+    from partwise_training.harmony import evaluation
+
+    if system == "partwise":
+        estimates = iter(evaluation.estimate_with_app(recordings))
+    else:
+        from partwise_training.harmony.peers import estimate_with_librosa, estimate_with_madmom
+
+        estimate_with_peer = estimate_with_librosa if system == "librosa" else estimate_with_madmom
+        estimates = estimate_with_peer(recordings)
+    print(evaluation.summarize_scores(map(evaluation.score_estimate, recordings, estimates)))
+
+
+if __name__ == "__main__":
+    app()

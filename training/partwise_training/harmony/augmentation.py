@@ -1,0 +1,94 @@
+"""Transposition, detuning, equalization, reverb and noise, applied to magnitude spectrograms."""
+
+import torch
+import torch.nn.functional as F
+from torch import Tensor
+
+from partwise_training.harmony.dataset import Frames
+from partwise_training.harmony.spectrograms import (
+    BANDS_PER_SEMITONE,
+    PITCH_FRAME_RATE,
+    RHYTHM_FRAME_RATE,
+    normalize_level,
+)
+from partwise_training.harmony.vocabulary import KEY_COUNT, NO_BASS, NO_CHORD, UNLABELLED
+
+MAXIMUM_TRANSPOSITION = 4
+EQUALIZER_POINT_COUNT = 7
+NOISE_ONLY_PROBABILITY = 0.01
+
+
+def _sample_uniform(batch: Tensor, low: float, high: float) -> Tensor:
+    """Return one value per item of `batch`, with the shape [batch, 1, 1]."""
+    return torch.empty(len(batch), 1, 1, device=batch.device).uniform_(low, high)
+
+
+def shift_bands(magnitudes: Tensor, shifts: Tensor) -> Tensor:
+    """Move [batch, frame, band] up by a fractional number of bands. Vacated bands are zero."""
+    bands = torch.arange(magnitudes.shape[2], device=magnitudes.device)
+    return magnitudes @ (1 - (bands - bands[:, None] - shifts).abs()).relu()
+
+
+def _transpose_classes(classes: Tensor, semitones: Tensor, none_class: int) -> Tensor:
+    transposed = classes - classes % 12 + (classes + semitones) % 12
+    return classes.where((classes == none_class) | (classes == UNLABELLED), transposed)
+
+
+def transpose_batch(batch: Frames, semitones: Tensor) -> Frames:
+    """`semitones` is [batch, 1, 1]. Labels move by its nearest integer; the rest is detuning."""
+    steps = semitones.round().long()
+    source_keys = _transpose_classes(
+        torch.arange(KEY_COUNT, device=steps.device), -steps, KEY_COUNT
+    )
+    return batch._replace(
+        rhythm=shift_bands(batch.rhythm, semitones / 4),
+        pitch=shift_bands(batch.pitch, semitones * BANDS_PER_SEMITONE),
+        chord=_transpose_classes(batch.chord, steps[:, 0], NO_CHORD),
+        bass=_transpose_classes(batch.bass, steps[:, 0], NO_BASS),
+        key=batch.key.gather(2, source_keys.expand_as(batch.key)),
+    )
+
+
+def _sample_gain_curve(magnitudes: Tensor, log_deviation: float) -> Tensor:
+    points = torch.randn(len(magnitudes), 1, EQUALIZER_POINT_COUNT, device=magnitudes.device)
+    curve = F.interpolate(points, magnitudes.shape[2], mode="linear", align_corners=True)
+    return (log_deviation * curve).exp()
+
+
+def _degrade_magnitudes(magnitudes: Tensor, frame_rate: int) -> Tensor:
+    """Add an exponential reverb tail and a noise floor, then equalize and compress or expand."""
+    power = normalize_level(magnitudes).square()
+    frame_count = power.shape[1]
+    times = torch.arange(frame_count, device=power.device)[:, None] / frame_rate
+    response = (-times / _sample_uniform(power, 0.04, 0.25)).softmax(1)
+    spectra = [torch.fft.rfft(signal, 2 * frame_count, dim=1) for signal in (power, response)]
+    tail = torch.fft.irfft(spectra[0] * spectra[1], dim=1)[:, :frame_count].relu()
+    power = power + tail * _sample_uniform(power, -1, 1).relu()
+
+    noise_level = 10 ** _sample_uniform(power, -8, -3) * (_sample_uniform(power, 0, 1) < 0.7)
+    noise = torch.empty_like(power).exponential_() * _sample_gain_curve(power, 1.5)
+    jitter = (torch.randn_like(power) * _sample_uniform(power, 0, 0.15)).exp()
+    magnitudes = (power + noise_level * noise) ** _sample_uniform(power, 0.42, 0.58)
+    return magnitudes * _sample_gain_curve(power, 0.5) * jitter
+
+
+def _silence_items(batch: Frames, is_kept: Tensor) -> Frames:
+    return batch._replace(
+        rhythm=batch.rhythm * is_kept,
+        beat=batch.beat * is_kept[:, 0],
+        pitch=batch.pitch * is_kept,
+        chord=batch.chord.where(is_kept[:, 0], NO_CHORD),
+        bass=batch.bass.where(is_kept[:, 0], NO_BASS),
+        key=batch.key * is_kept,
+    )
+
+
+def augment_batch(batch: Frames) -> Frames:
+    limit = MAXIMUM_TRANSPOSITION + 0.5
+    detuning = 0.45 * _sample_uniform(batch.pitch, -1, 1) ** 3
+    batch = transpose_batch(batch, _sample_uniform(batch.pitch, -limit, limit).round() + detuning)
+    batch = _silence_items(batch, _sample_uniform(batch.pitch, 0, 1) > NOISE_ONLY_PROBABILITY)
+    return batch._replace(
+        rhythm=_degrade_magnitudes(batch.rhythm, RHYTHM_FRAME_RATE),
+        pitch=_degrade_magnitudes(batch.pitch, PITCH_FRAME_RATE),
+    )
