@@ -10,6 +10,7 @@ import { createFakeModelFile } from './fakeModelRuntime';
 
 export interface TestModelHost {
   url: string;
+  modelDirectory: string;
   /**
    * `offline` drops every connection. The other faults affect model files only:
    * `failing` answers 503, `stalling` never answers and `corrupting` alters the bytes.
@@ -33,7 +34,12 @@ export async function createFakeModelDirectory(): Promise<string> {
 export async function startTestModelHost(
   modelDirectory: string,
 ): Promise<TestModelHost> {
-  const host: TestModelHost = { url: '', mode: 'online', requests: [] };
+  const host: TestModelHost = {
+    url: '',
+    modelDirectory,
+    mode: 'online',
+    requests: [],
+  };
 
   const server = express()
     .use(({ method, path, headers, socket }, _response, next) => {

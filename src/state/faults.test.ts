@@ -1,4 +1,6 @@
-import { isEqual, noop, omit } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
+import { truncate } from 'node:fs/promises';
+import { getDetailModelPath } from '../../dev/modelHost/manifest';
 import {
   createJobControl,
   createSineWav,
@@ -18,6 +20,7 @@ import {
 import { convertMsToFrames } from '../audio/pcm';
 import { openWavReader } from '../audio/wav';
 import { resolveUri } from '../jobs/projectFiles';
+import { RANGE_SIZE_BYTES } from '../network/httpModelSource';
 import { loadStores } from './stores';
 
 const SEED_FIELDS = { durationMs: 300, analyzedAt: 1, speed: 0.75 };
@@ -59,7 +62,12 @@ const OPERATIONS = {
     },
   },
   download: {
-    seed: noop,
+    // Each range is one write, and each write takes one run.
+    seed: ({ modelHost }) =>
+      truncate(
+        getDetailModelPath(modelHost.modelDirectory, 'guitar'),
+        2.5 * RANGE_SIZE_BYTES,
+      ),
     prepare:
       ({ models }) =>
       async () => {
