@@ -1,16 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
 import {
   createLoop,
   type LoopSegment,
   type TimeRange,
 } from '../../src/domain/loops';
 import type { Project } from '../../src/domain/project';
-import { openProject } from './screenActions';
+import { BEAT_DURATION_MS, createChart } from './charts';
+import { openProject, performGesture } from './screenActions';
 import { seedImportedProject, seedSeparatedProject } from './seedProjects';
 import {
   createTestContext,
@@ -18,7 +14,7 @@ import {
   type TestServices,
 } from './testServices';
 
-const BEAT_INTERVAL_MS = 500;
+const MS_PER_POINT = 10;
 
 interface PlayerFixtureOptions extends Partial<Omit<Project, 'id'>> {
   isSeparated?: boolean;
@@ -48,18 +44,10 @@ export async function createPlayerFixture({
     })),
   });
   if (hasBeats) {
+    const beatCount = Math.floor(project.durationMs / BEAT_DURATION_MS);
     await repository.saveAnalysis(project.id, {
       key: 'C major',
-      beats: Array.from(
-        { length: project.durationMs / BEAT_INTERVAL_MS },
-        (_, index) => ({
-          timeMs: index * BEAT_INTERVAL_MS,
-          beatInBar: (index % 4) + 1,
-          root: 'C',
-          quality: 'maj',
-          bass: null,
-        }),
-      ),
+      beats: createChart(Array(beatCount).fill('C').join(' ')),
     });
   }
 
@@ -89,7 +77,7 @@ export async function createPlayerFixture({
 export async function openPlayer(services: TestServices, project: Project) {
   const app = await openProject(services, project.title);
   fireEvent(screen.getByTestId('waveform'), 'layout', {
-    nativeEvent: { layout: { width: project.durationMs / 10 } },
+    nativeEvent: { layout: { width: project.durationMs / MS_PER_POINT } },
   });
 
   return {
@@ -108,28 +96,11 @@ export async function renderPlayer(options?: PlayerFixtureOptions) {
   };
 }
 
-/** Activates a gesture with the first event, updates it with the rest, and ends it. */
-export function performGesture(
-  testId: string,
-  events: object[],
-  endState: State = State.END,
-) {
-  return act(async () =>
-    fireGestureHandler(getByGestureTestId(testId), [
-      { ...events[0], state: State.BEGAN },
-      ...events.map(event => ({ ...event, state: State.ACTIVE })),
-      { ...events.at(-1), state: endState },
-    ]),
-  );
-}
-
-export function performAccessibilityAction(
-  label: string | RegExp,
-  actionName: string,
-) {
-  return act(async () =>
-    fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
-      nativeEvent: { actionName },
-    }),
-  );
+/** Long-presses the waveform at `startMs` and drags to `endMs`. */
+export function selectRange(startMs: number, endMs: number) {
+  const [startX, endX] = [startMs / MS_PER_POINT, endMs / MS_PER_POINT];
+  return performGesture('waveform-select', [
+    { x: startX },
+    { x: endX, translationX: endX - startX },
+  ]);
 }

@@ -1,4 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { renderApp } from './renderApp';
 import type { TestServices } from './testServices';
 
@@ -22,4 +32,30 @@ export async function openProject(services: TestServices, title = 'Test Song') {
   await pressButton(new RegExp(`^${title},`));
   await screen.findByRole('button', { name: 'Play' });
   return app;
+}
+
+/** Activates a gesture with the first event, updates it with the rest, and ends it. */
+export function performGesture(
+  testId: string,
+  events: object[],
+  endState: State = State.END,
+) {
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId(testId), [
+      { ...events[0], state: State.BEGAN },
+      ...events.map(event => ({ ...event, state: State.ACTIVE })),
+      { ...events.at(-1), state: endState },
+    ]),
+  );
+}
+
+export function performAccessibilityAction(
+  label: string | RegExp,
+  actionName: string,
+) {
+  return act(async () =>
+    fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    }),
+  );
 }

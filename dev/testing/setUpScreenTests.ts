@@ -16,3 +16,9 @@ beforeEach(() =>
 
 // Screens wait for real files, SQLite and worker threads.
 configure({ asyncUtilTimeout: 20000 });
+
+// Their results and real timers arrive at any time, so no `act` scope can contain every
+// update. Testing Library still enables the flag inside its own `act` calls.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

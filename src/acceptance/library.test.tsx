@@ -5,9 +5,11 @@ import {
   createTestServices,
   seedSeparatedProject,
 } from '../../dev/testing';
-import { performAccessibilityAction } from '../../dev/testing/playerScreen';
 import { renderApp } from '../../dev/testing/renderApp';
-import { pressButton } from '../../dev/testing/screenActions';
+import {
+  performAccessibilityAction,
+  pressButton,
+} from '../../dev/testing/screenActions';
 
 const SEPARATION_TIMEOUT_MS = 600_000;
 

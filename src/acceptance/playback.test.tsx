@@ -2,16 +2,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { detectAudibleKinds, sliceSignal } from '../../dev/testing';
 import {
   openPlayer,
-  performGesture,
   renderPlayer,
+  selectRange,
 } from '../../dev/testing/playerScreen';
-import { pressButton, pressControl } from '../../dev/testing/screenActions';
+import {
+  performGesture,
+  pressButton,
+  pressControl,
+} from '../../dev/testing/screenActions';
 
 async function saveLoop(startMs, endMs) {
-  await performGesture('waveform-select', [
-    { x: startMs / 10 },
-    { x: endMs / 10, translationX: (endMs - startMs) / 10 },
-  ]);
+  await selectRange(startMs, endMs);
   await pressButton('Save loop');
 }
 

@@ -1,6 +1,6 @@
 import {
-  fireEvent,
   screen,
+  userEvent,
   waitFor,
   within,
 } from '@testing-library/react-native';
@@ -10,7 +10,11 @@ import {
   seedSeparatedProject,
 } from '../../../dev/testing';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { pressButton, pressControl } from '../../../dev/testing/screenActions';
+import {
+  performAccessibilityAction,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/screenActions';
 
 async function renderLibrary() {
   const services = await createTestServices();
@@ -30,18 +34,12 @@ function getTitles() {
 }
 
 function requestDeletion() {
-  fireEvent(
-    screen.getByRole('button', { name: /^Blue Hour,/ }),
-    'accessibilityAction',
-    { nativeEvent: { actionName: 'delete' } },
-  );
+  return performAccessibilityAction(/^Blue Hour,/, 'delete');
 }
 
-function getDialogButton(name) {
-  return within(screen.getByLabelText('Delete “Blue Hour”?')).getByRole(
-    'button',
-    { name },
-  );
+function pressDialogButton(name) {
+  const dialog = within(screen.getByLabelText('Delete “Blue Hour”?'));
+  return userEvent.press(dialog.getByRole('button', { name }));
 }
 
 test('projects are listed newest first', async () => {
@@ -89,31 +87,31 @@ test('a search without results offers to show all songs', async () => {
 });
 
 test('the delete accessibility action deletes after confirmation', async () => {
-  const { user } = await renderLibrary();
-  requestDeletion();
+  await renderLibrary();
+  await requestDeletion();
 
-  await user.press(getDialogButton('Delete'));
+  await pressDialogButton('Delete');
 
   await waitFor(() => expect(getTitles()).toEqual(['Harbor Lights']));
 });
 
 test('cancelling the dialog keeps the project', async () => {
-  const { user } = await renderLibrary();
-  requestDeletion();
+  await renderLibrary();
+  await requestDeletion();
 
-  await user.press(getDialogButton('Cancel'));
+  await pressDialogButton('Cancel');
 
   expect(getTitles()).toHaveLength(2);
 });
 
 test('a failed deletion is reported in the dialog', async () => {
-  const { services, user } = await renderLibrary();
+  const { services } = await renderLibrary();
   jest
     .spyOn(services.database, 'executeTransaction')
     .mockRejectedValue(new Error('SQLITE_IOERR'));
-  requestDeletion();
+  await requestDeletion();
 
-  await user.press(getDialogButton('Delete'));
+  await pressDialogButton('Delete');
 
   expect(
     await screen.findByText('That didn’t work. Try again.'),

@@ -3,11 +3,11 @@ import { detectAudibleKinds, seedDetailSplit } from '../../../../dev/testing';
 import {
   createPlayerFixture,
   openPlayer,
-  performAccessibilityAction,
-  performGesture,
   renderPlayer,
 } from '../../../../dev/testing/playerScreen';
 import {
+  performAccessibilityAction,
+  performGesture,
   pressButton,
   pressControl,
 } from '../../../../dev/testing/screenActions';

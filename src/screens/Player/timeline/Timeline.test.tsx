@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {
-  performAccessibilityAction,
-  performGesture,
   renderPlayer,
+  selectRange,
 } from '../../../../dev/testing/playerScreen';
 import {
+  performAccessibilityAction,
+  performGesture,
   pressButton,
   pressControl,
 } from '../../../../dev/testing/screenActions';
@@ -36,15 +37,27 @@ test('a cancelled drag does not seek', async () => {
 test('a long press and a leftward drag select a range and loop it', async () => {
   const player = await renderPlayer({ durationMs });
 
-  await performGesture('waveform-select', [
-    { x: 400 },
-    { x: 200, translationX: -200 },
-  ]);
+  await selectRange(4000, 2000);
 
   await player.expectStoredProject({
     selection,
     loopEnabled: true,
     playheadMs: 2000,
+  });
+});
+
+test('a range that is too short does not repeat', async () => {
+  const player = await renderPlayer({
+    durationMs,
+    selection,
+    loopEnabled: true,
+  });
+
+  await selectRange(1000, 1100);
+
+  await player.expectStoredProject({
+    selection: { startMs: 1000, endMs: 1100 },
+    loopEnabled: false,
   });
 });
 

@@ -1,9 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { renderPlayer } from '../../../../dev/testing/playerScreen';
 import {
   performGesture,
-  renderPlayer,
-} from '../../../../dev/testing/playerScreen';
-import {
   pressButton,
   pressControl,
 } from '../../../../dev/testing/screenActions';
