@@ -9,7 +9,12 @@ import {
   getVisibleTracks,
   isDefaultMix,
 } from './mix';
-import { BASE_TRACK_KINDS, createTrack, DETAIL_TRACK_KINDS } from './tracks';
+import {
+  applyTrackChanges,
+  BASE_TRACK_KINDS,
+  createTrack,
+  DETAIL_TRACK_KINDS,
+} from './tracks';
 
 const INSTRUMENT_KINDS = ['drums', 'bass', 'guitar', 'piano', 'other'];
 
@@ -31,10 +36,6 @@ const SPLIT_TRACKS = [
   ...BASE_TRACKS,
   ...createTracks(DETAIL_TRACK_KINDS.vocals, 'vocals'),
 ];
-
-function applyChanges(tracks, changesById) {
-  return tracks.map(track => ({ ...track, ...changesById[track.id] }));
-}
 
 function listAudibleKinds(tracks) {
   const visibleTracks = getVisibleTracks(tracks);
@@ -61,12 +62,14 @@ const anyMix = fc
 
 test('without a solo, every unmuted track plays', () => {
   expect(
-    listAudibleKinds(applyChanges(BASE_TRACKS, { vocals: { muted: true } })),
+    listAudibleKinds(
+      applyTrackChanges(BASE_TRACKS, { vocals: { muted: true } }),
+    ),
   ).toEqual(INSTRUMENT_KINDS);
 });
 
 test('only soloed tracks play, even muted ones', () => {
-  const tracks = applyChanges(BASE_TRACKS, {
+  const tracks = applyTrackChanges(BASE_TRACKS, {
     vocals: { solo: true },
     drums: { muted: true, solo: true },
   });
@@ -77,7 +80,7 @@ test('only soloed tracks play, even muted ones', () => {
 test('the solo of a hidden track has no effect', () => {
   expect(
     listAudibleKinds(
-      applyChanges(SPLIT_TRACKS, { lead_vocal: { solo: true } }),
+      applyTrackChanges(SPLIT_TRACKS, { lead_vocal: { solo: true } }),
     ),
   ).toEqual(BASE_TRACK_KINDS);
 });
@@ -109,7 +112,7 @@ test('the mix holds either a parent or all its children', () => {
 
 describe('Remove vocals', () => {
   const removeVocals = tracks =>
-    applyChanges(tracks, getRemoveVocalsChanges(tracks));
+    applyTrackChanges(tracks, getRemoveVocalsChanges(tracks));
 
   test('leaves the instruments', () => {
     expect(listAudibleKinds(removeVocals(BASE_TRACKS))).toEqual(
@@ -139,7 +142,7 @@ describe('Remove vocals', () => {
 
     expect(isDefaultMix(tracks)).toBe(false);
     expect(
-      isDefaultMix(applyChanges(tracks, getRestoreVocalsChanges(tracks))),
+      isDefaultMix(applyTrackChanges(tracks, getRestoreVocalsChanges(tracks))),
     ).toBe(true);
   });
 });
@@ -147,7 +150,9 @@ describe('Remove vocals', () => {
 test('Reset mix resets every track, and leaves the same tracks visible', () => {
   fc.assert(
     fc.property(anyMix, tracks => {
-      expect(applyChanges(tracks, getResetMixChanges(tracks))).toMatchObject(
+      expect(
+        applyTrackChanges(tracks, getResetMixChanges(tracks)),
+      ).toMatchObject(
         tracks.map(({ showDetail }) => ({
           muted: false,
           solo: false,

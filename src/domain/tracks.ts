@@ -21,8 +21,7 @@ export const DETAIL_TRACK_KINDS = {
 
 export type BaseTrackKind = (typeof BASE_TRACK_KINDS)[number];
 export type SplittableKind = (typeof SPLITTABLE_KINDS)[number];
-export type DetailTrackKind =
-  (typeof DETAIL_TRACK_KINDS)[SplittableKind][number];
+type DetailTrackKind = (typeof DETAIL_TRACK_KINDS)[SplittableKind][number];
 export type TrackKind = BaseTrackKind | DetailTrackKind;
 
 export const TRACK_NAMES: Record<TrackKind, string> = {
@@ -60,6 +59,8 @@ export type TrackChanges = Partial<
   Pick<Track, 'muted' | 'solo' | 'volume' | 'showDetail'>
 >;
 
+export type ChangesByTrackId = Record<string, TrackChanges>;
+
 export const DEFAULT_TRACK_MIX = { muted: false, solo: false, volume: 1 };
 
 export function createTrack(
@@ -72,6 +73,16 @@ export function createTrack(
     ...DEFAULT_TRACK_MIX,
     ...fields,
   };
+}
+
+/** Unchanged tracks keep their identity, so their mixer rows do not render again. */
+export function applyTrackChanges(
+  tracks: readonly Track[],
+  changesById: ChangesByTrackId,
+): Track[] {
+  return tracks.map(track =>
+    track.id in changesById ? { ...track, ...changesById[track.id] } : track,
+  );
 }
 
 export function isSplittableKind(kind: TrackKind): kind is SplittableKind {

@@ -2,7 +2,7 @@ import { throttle, toMerged } from 'es-toolkit';
 import { createStore } from 'zustand';
 import type { ProjectEdits, Repository } from '../database/repository';
 
-export const AUTOSAVE_INTERVAL_MS = 400;
+const AUTOSAVE_INTERVAL_MS = 400;
 
 export interface AutosaveState {
   /** True after a failed write. Its edits stay pending until a write succeeds. */
@@ -11,6 +11,7 @@ export interface AutosaveState {
   scheduleEdits(projectId: string, edits: ProjectEdits): void;
   /** Stores every pending edit now. Never rejects. */
   flushEdits(): Promise<void>;
+  getPendingEdits(projectId: string): ProjectEdits;
   discardEdits(projectId: string): void;
 }
 
@@ -37,7 +38,7 @@ export function createAutosaveStore(repository: Repository) {
       scheduleEdits(projectId, edits) {
         pendingEdits.set(
           projectId,
-          mergeEdits(pendingEdits.get(projectId) ?? {}, edits),
+          mergeEdits(get().getPendingEdits(projectId), edits),
         );
         scheduleFlush();
       },
@@ -50,6 +51,8 @@ export function createAutosaveStore(repository: Repository) {
         );
         set({ hasFailed: results.some(({ status }) => status === 'rejected') });
       },
+
+      getPendingEdits: projectId => pendingEdits.get(projectId) ?? {},
 
       discardEdits(projectId) {
         pendingEdits.delete(projectId);

@@ -154,6 +154,8 @@ export function createJobStore(
           }
           autosave.getState().discardEdits(projectId);
           library.getState().removeProject(projectId);
+          // Other projects' edits may fit in the freed storage.
+          await autosave.getState().flushEdits();
         }),
     };
   });

@@ -1,6 +1,10 @@
 import { noop, pick } from 'es-toolkit';
 import type { StoreApi } from 'zustand';
-import { isSplittableKind, type Track } from '../domain/tracks';
+import {
+  applyTrackChanges,
+  isSplittableKind,
+  type Track,
+} from '../domain/tracks';
 import { analyzeChords } from '../jobs/analyzeChords';
 import type { JobContext } from '../jobs/job';
 import { separateTracks } from '../jobs/separateTracks';
@@ -64,11 +68,9 @@ export function createModelJobs(
             await reloadResults(parent.projectId);
             if (project.getState().projectId === parent.projectId) {
               project.setState(({ tracks }) => ({
-                tracks: tracks.map(track =>
-                  track.id === parent.id
-                    ? { ...track, showDetail: true }
-                    : track,
-                ),
+                tracks: applyTrackChanges(tracks, {
+                  [parent.id]: { showDetail: true },
+                }),
               }));
             }
           },

@@ -2,7 +2,11 @@ import { createStore, type StoreApi } from 'zustand';
 import type { ChordCorrection, ChordEvent } from '../domain/chords';
 import type { LoopSegment } from '../domain/loops';
 import type { Project, ProjectChanges } from '../domain/project';
-import type { Track, TrackChanges } from '../domain/tracks';
+import {
+  applyTrackChanges,
+  type ChangesByTrackId,
+  type Track,
+} from '../domain/tracks';
 import type { JobContext } from '../jobs/job';
 import type { AutosaveState } from './autosaveStore';
 import { findProject, type LibraryState } from './libraryStore';
@@ -26,8 +30,7 @@ export interface OpenProjectState extends ProjectContent {
   // These require an open project.
   getProject(): Project;
   editProject(changes: ProjectChanges): void;
-  /** `changesById` maps track IDs to their changes. */
-  editTracks(changesById: Record<string, TrackChanges>): void;
+  editTracks(changesById: ChangesByTrackId): void;
   setLoops(loops: LoopSegment[]): void;
   setCorrections(corrections: ChordCorrection[]): void;
 }
@@ -46,7 +49,24 @@ export function createProjectStore(
   library: StoreApi<LibraryState>,
   autosave: StoreApi<AutosaveState>,
 ) {
-  const { scheduleEdits, flushEdits } = autosave.getState();
+  const { scheduleEdits, flushEdits, getPendingEdits } = autosave.getState();
+
+  /** Returns the stored rows, with the edits that autosave has failed to store. */
+  async function loadContent(projectId: string) {
+    const edits = getPendingEdits(projectId);
+    const [tracks, loops, chordEvents, corrections] = await Promise.all([
+      repository.listTracks(projectId),
+      repository.listLoops(projectId),
+      repository.listChordEvents(projectId),
+      repository.listCorrections(projectId),
+    ]);
+    return {
+      tracks: applyTrackChanges(tracks, edits.tracks ?? {}),
+      loops: [...(edits.loops ?? loops)],
+      chordEvents,
+      corrections: [...(edits.corrections ?? corrections)],
+    };
+  }
 
   return createStore<OpenProjectState>((set, get) => {
     function setIfOpen(projectId: string, content: Partial<ProjectContent>) {
@@ -67,19 +87,8 @@ export function createProjectStore(
           repository.addHistoryEntry(projectId, 'opened'),
         ]);
         try {
-          const [tracks, loops, chordEvents, corrections] = await Promise.all([
-            repository.listTracks(projectId),
-            repository.listLoops(projectId),
-            repository.listChordEvents(projectId),
-            repository.listCorrections(projectId),
-          ]);
-          setIfOpen(projectId, {
-            status: 'ready',
-            tracks,
-            loops,
-            chordEvents,
-            corrections,
-          });
+          const content = await loadContent(projectId);
+          setIfOpen(projectId, { ...content, status: 'ready' });
         } catch {
           setIfOpen(projectId, { status: 'failed' });
         }
@@ -115,13 +124,7 @@ export function createProjectStore(
         library.getState().editProject(get().getProject().id, changes),
 
       editTracks(changesById) {
-        set({
-          tracks: get().tracks.map(track =>
-            track.id in changesById
-              ? { ...track, ...changesById[track.id] }
-              : track,
-          ),
-        });
+        set({ tracks: applyTrackChanges(get().tracks, changesById) });
         scheduleEdits(get().getProject().id, { tracks: changesById });
       },
 
