@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { useState } from 'react';
 import Dialog from 'react-native-dialog';
 import styled, { useTheme } from 'styled-components/native';
@@ -18,42 +18,37 @@ export function waitForDialogDismissal(): Promise<void> {
 }
 
 interface ConfirmDialogProps {
-  isVisible: boolean;
   title: string;
   description: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** If it returns a promise that rejects, the dialog says so and stays open. */
+  /** The dialog cannot be dismissed while a returned promise is pending, and reports its rejection. */
   onConfirm(): void | Promise<void>;
   onCancel(): void;
 }
 
-/** Asks before an action that cannot be undone. */
+/**
+ * Asks before an action that cannot be undone. The caller closes it by unmounting it, which
+ * skips the library's fade-out, during which the buttons would still take taps.
+ */
 export function ConfirmDialog({
-  isVisible,
-  ...dialogProps
-}: ConfirmDialogProps) {
-  // Unmounting skips the library's fade-out, during which the buttons would still take taps.
-  return isVisible && <OpenDialog {...dialogProps} />;
-}
-
-function OpenDialog({
   title,
   description,
   confirmLabel,
   cancelLabel = 'Cancel',
   onConfirm,
   onCancel,
-}: Omit<ConfirmDialogProps, 'isVisible'>) {
+}: ConfirmDialogProps) {
   const theme = useTheme();
-  const [status, setStatus] = useState<'asking' | 'confirmed' | 'failed'>(
-    'asking',
-  );
+  const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
+  const isPending = status === 'pending';
+  const dismissDialog = isPending ? noop : onCancel;
 
   async function confirmAction() {
-    setStatus('confirmed');
+    setStatus('pending');
     try {
       await onConfirm();
+      setStatus('idle');
     } catch {
       setStatus('failed');
     }
@@ -62,8 +57,8 @@ function OpenDialog({
   return (
     <Dialog.Container
       visible
-      onBackdropPress={onCancel}
-      onRequestClose={onCancel}
+      onBackdropPress={dismissDialog}
+      onRequestClose={dismissDialog}
       {...getDialogStyles(theme)}
     >
       <Content $gap={20} role="alertdialog" aria-label={title}>
@@ -85,13 +80,18 @@ function OpenDialog({
         </Column>
         <Row $gap={8}>
           <Fill>
-            <Button variant="neutral" label={cancelLabel} onPress={onCancel} />
+            <Button
+              variant="neutral"
+              label={cancelLabel}
+              disabled={isPending}
+              onPress={onCancel}
+            />
           </Fill>
           <Fill>
             <Button
               variant="danger"
               label={confirmLabel}
-              disabled={status === 'confirmed'}
+              disabled={isPending}
               onPress={confirmAction}
             />
           </Fill>

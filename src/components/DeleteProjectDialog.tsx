@@ -15,7 +15,6 @@ export function DeleteProjectDialog({
 
   return (
     <ConfirmDialog
-      isVisible
       title={`Delete “${project.title}”?`}
       description="Its tracks, loops and chords will be removed from this phone. This can’t be undone."
       confirmLabel="Delete"

@@ -10,6 +10,7 @@ import type { PlaybackState } from './playbackStore';
 import type { OpenProjectState } from './projectStore';
 import type { SettingsState } from './settingsStore';
 import type { Stores } from './stores';
+import type { TakeState } from './takeStore';
 
 export const StoresContext = createContext<Stores | null>(null);
 
@@ -47,3 +48,6 @@ export const useModelStore = <T>(selector: (state: ModelState) => T) =>
 
 export const useJobStore = <T>(selector: (state: JobState) => T) =>
   useStore(useStores().jobs, useShallow(selector));
+
+export const useTakeStore = <T>(selector: (state: TakeState) => T) =>
+  useStore(useStores().take, useShallow(selector));

@@ -8,6 +8,7 @@ import { loadModelStore } from './modelStore';
 import { createPlaybackStore } from './playbackStore';
 import { createProjectStore } from './projectStore';
 import { loadSettingsStore } from './settingsStore';
+import { loadTakeStore } from './takeStore';
 
 export type Stores = Awaited<ReturnType<typeof loadStores>>;
 
@@ -34,6 +35,7 @@ export async function loadStores(services: Services) {
     autosave,
     models,
   });
+  const take = await loadTakeStore(services.fileSystem, jobs);
 
   return {
     context,
@@ -44,5 +46,6 @@ export async function loadStores(services: Services) {
     playback,
     models,
     jobs,
+    take,
   };
 }

@@ -8,6 +8,7 @@ import { Fill, Row, Screen } from '../../theme/primitives';
 import { LibraryHeader } from './LibraryHeader';
 import { ProjectList } from './ProjectList';
 import { SearchBar } from './SearchBar';
+import { UnsavedTakeNotice } from './UnsavedTakeNotice';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const hasProjects = useLibraryStore(state => state.projects.length > 0);
@@ -29,6 +30,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       <LibraryHeader onAdd={openImportSheet}>
         {hasProjects && <SearchBar query={query} onChangeQuery={setQuery} />}
       </LibraryHeader>
+      <UnsavedTakeNotice />
       {hasProjects ? (
         <ProjectList query={query} onClearQuery={() => setQuery('')} />
       ) : (

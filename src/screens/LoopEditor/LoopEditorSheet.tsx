@@ -80,14 +80,15 @@ export function LoopEditorSheet({ route }: ScreenProps<'LoopEditor'>) {
       <BoundaryFields loop={loop} />
       <Divider />
       <SpeedOverrideField loop={loop} />
-      <ConfirmDialog
-        isVisible={isConfirmingDeletion}
-        title={`Delete “${loop.name}”?`}
-        description="The loop is removed from this project. The audio stays as it is."
-        confirmLabel="Delete"
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirmingDeletion(false)}
-      />
+      {isConfirmingDeletion && (
+        <ConfirmDialog
+          title={`Delete “${loop.name}”?`}
+          description="The loop is removed from this project. The audio stays as it is."
+          confirmLabel="Delete"
+          onConfirm={confirmDeletion}
+          onCancel={() => setIsConfirmingDeletion(false)}
+        />
+      )}
     </Sheet>
   );
 }

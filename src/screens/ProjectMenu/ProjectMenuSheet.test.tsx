@@ -42,3 +42,16 @@ test('an unseparated project has no mix actions', async () => {
 
   expect(screen.queryByText('Remove vocals')).toBeNull();
 });
+
+test('a deletion in progress cannot be dismissed', async () => {
+  const player = await renderPlayer();
+  await pressButton('Project menu');
+  await pressButton('Delete project');
+  jest
+    .spyOn(player.services.database, 'executeTransaction')
+    .mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Delete');
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});

@@ -102,14 +102,15 @@ function TrackActions({
         disabled={isSeparating}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title="Separate again?"
-        description="New tracks will replace the current ones, and detail tracks will be removed. Your loops and chords stay."
-        confirmLabel="Separate"
-        onConfirm={confirmSeparation}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Separate again?"
+          description="New tracks will replace the current ones, and detail tracks will be removed. Your loops and chords stay."
+          confirmLabel="Separate"
+          onConfirm={confirmSeparation}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,29 +1,30 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { MAX_DURATION_MS } from '../../domain/project';
 import { formatTime } from '../../format/time';
-import { useServices } from '../../state/StoresContext';
-import { Caption, Column, Fill, NumericText } from '../../theme/primitives';
+import { useServices, useTakeStore } from '../../state/StoresContext';
+import { Caption, Column, Fill } from '../../theme/primitives';
+import { ElapsedTime } from './ElapsedTime';
 import { LevelHistory } from './LevelHistory';
 import { convertPeakToLevel, LevelMeter } from './LevelMeter';
 import { RecorderLayout } from './RecorderLayout';
-import { useTake } from './useTake';
 
 const INITIAL_LEVELS: number[] = new Array(56).fill(0);
 
 export function AudioRecorder() {
   const { audioRecorder } = useServices();
-  const take = useTake();
+  const status = useTakeStore(state => state.status);
+  const startTake = useTakeStore(state => state.startTake);
   const [levels, setLevels] = useState(INITIAL_LEVELS);
-  const isRecording = take.status === 'recording';
 
   function appendLevel(peak: number) {
     setLevels(previous => [...previous.slice(1), convertPeakToLevel(peak)]);
   }
 
-  function startTake() {
+  function startAudioTake() {
     setLevels(INITIAL_LEVELS);
-    take.startTake({
+    startTake({
       startRecording: options =>
         audioRecorder.startRecording({ ...options, onLevel: appendLevel }),
       stopRecording: () => audioRecorder.stopRecording(),
@@ -31,29 +32,27 @@ export function AudioRecorder() {
   }
 
   return (
-    <RecorderLayout take={take} canStart onStart={startTake}>
+    <RecorderLayout canStart onStart={startAudioTake}>
       <Display $gap={24}>
         <Column>
-          <ElapsedTime role="timer" $weight="light" $align="center">
-            {take.stopReason === 'appExit'
-              ? '–:––'
-              : formatTime(take.elapsedMs)}
-          </ElapsedTime>
+          <ElapsedTime
+            $align="center"
+            allowFontScaling={false}
+            style={styles.elapsedTime}
+          />
           <Caption $align="center">of {formatTime(MAX_DURATION_MS)}</Caption>
         </Column>
-        <LevelHistory
-          levels={take.status === 'ready' ? INITIAL_LEVELS : levels}
+        <LevelHistory levels={status === 'ready' ? INITIAL_LEVELS : levels} />
+        <LevelMeter
+          level={status === 'recording' ? levels[levels.length - 1] : 0}
         />
-        <LevelMeter level={isRecording ? levels[levels.length - 1] : 0} />
       </Display>
     </RecorderLayout>
   );
 }
 
+const styles = StyleSheet.create({ elapsedTime: { fontSize: 72 } });
+
 const Display = styled(Fill)`
   justify-content: center;
-`;
-
-const ElapsedTime = styled(NumericText).attrs({ allowFontScaling: false })`
-  font-size: 72px;
 `;

@@ -6,14 +6,20 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import styled from 'styled-components/native';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import type { TakeState } from '../../state/takeStore';
+import {
+  ConfirmDialog,
+  waitForDialogDismissal,
+} from '../../components/ConfirmDialog';
+import type { Project } from '../../domain/project';
+import { useTakeStore } from '../../state/StoresContext';
+import { useKeepAwake } from '../../state/useKeepAwake';
 import { Fill } from '../../theme/primitives';
 import { SCREEN_MARGIN } from '../../theme/tokens';
 import { RecordButton } from './RecordButton';
 import { RecorderHeader } from './RecorderHeader';
 import { SaveControls } from './SaveControls';
 import { TakeNotice } from './TakeNotice';
+import { useTakeLifecycle } from './useTakeLifecycle';
 
 interface DiscardRequest {
   /** The navigation that waits for the answer. A retake has none. */
@@ -21,7 +27,6 @@ interface DiscardRequest {
 }
 
 interface RecorderLayoutProps {
-  take: TakeState;
   canStart: boolean;
   onStart(): void;
   /** The level display or the camera preview. */
@@ -30,36 +35,50 @@ interface RecorderLayoutProps {
 
 /** The parts that audio and video recording share: header, controls, and leaving the screen. */
 export function RecorderLayout({
-  take,
   canStart,
   onStart,
   children,
 }: RecorderLayoutProps) {
   const navigation = useNavigation();
-  const { status, savedProjectId } = take;
+  const status = useTakeStore(state => state.status);
+  const stopTake = useTakeStore(state => state.stopTake);
+  const saveTake = useTakeStore(state => state.saveTake);
+  const discardTake = useTakeStore(state => state.discardTake);
+  const [savedProject, setSavedProject] = useState<Project | null>(null);
   const [discardRequest, setDiscardRequest] = useState<DiscardRequest | null>(
     null,
   );
-  const hasUnsavedTake =
-    status !== 'loading' && status !== 'ready' && status !== 'saved';
+  const hasTake = status !== 'ready';
   const isRecording = status === 'recording';
+  const isSaving = status === 'saving';
 
-  usePreventRemove(hasUnsavedTake, ({ data }) =>
+  useTakeLifecycle();
+  useKeepAwake(isRecording || isSaving);
+  usePreventRemove(hasTake, ({ data }) =>
     setDiscardRequest({ exitAction: data.action }),
   );
 
+  // The Player can replace this screen only after a render has ended `usePreventRemove`.
   useEffect(() => {
-    if (savedProjectId !== null) {
+    if (savedProject !== null) {
       navigation.dispatch(
-        StackActions.replace('Player', { projectId: savedProjectId }),
+        StackActions.replace('Player', { projectId: savedProject.id }),
       );
     }
-  }, [navigation, savedProjectId]);
+  }, [navigation, savedProject]);
 
-  async function discardTake({ exitAction }: DiscardRequest) {
+  async function saveAndOpenTake() {
+    const project = await saveTake();
+    if (project !== null) {
+      setSavedProject(project);
+    }
+  }
+
+  async function confirmDiscard({ exitAction }: DiscardRequest) {
+    await discardTake();
     setDiscardRequest(null);
-    await take.discardTake();
     if (exitAction) {
+      await waitForDialogDismissal();
       navigation.dispatch(exitAction);
     }
   }
@@ -69,28 +88,30 @@ export function RecorderLayout({
       <RecorderHeader isRecording={isRecording} />
       <Content $gap={16}>
         {children}
-        <TakeNotice take={take} />
+        <TakeNotice />
         <Controls>
-          {status === 'stopped' || status === 'saving' || status === 'saved' ? (
-            <SaveControls take={take} onRetake={() => setDiscardRequest({})} />
+          {status === 'stopped' || isSaving ? (
+            <SaveControls
+              onSave={saveAndOpenTake}
+              onRetake={() => setDiscardRequest({})}
+            />
           ) : (
             <RecordButton
               isRecording={isRecording}
-              disabled={!isRecording && !(status === 'ready' && canStart)}
-              onPress={isRecording ? () => take.stopTake('user') : onStart}
+              disabled={hasTake ? !isRecording : !canStart}
+              onPress={isRecording ? () => stopTake('user') : onStart}
             />
           )}
         </Controls>
       </Content>
-      {discardRequest && (
+      {discardRequest && hasTake && !isSaving && (
         <ConfirmDialog
-          isVisible={isRecording || status === 'stopped'}
           title="Discard this take?"
           description="The recording will be deleted. This can’t be undone."
           cancelLabel="Keep"
           confirmLabel="Discard"
           onCancel={() => setDiscardRequest(null)}
-          onConfirm={() => discardTake(discardRequest)}
+          onConfirm={() => confirmDiscard(discardRequest)}
         />
       )}
     </>

@@ -120,7 +120,7 @@ test('a failed save keeps the take for a retry', async () => {
   expect(await saveTake()).toHaveLength(1);
 });
 
-test('an unsaved take is offered again after a restart', async () => {
+test('the Library offers an unsaved take after a restart', async () => {
   const { unmount } = await startTake();
   await pressButton('Stop recording');
   await screen.findByRole('button', { name: 'Save' });
@@ -128,8 +128,9 @@ test('an unsaved take is offered again after a restart', async () => {
   ({ services, repository } = await createTestContext(
     await services.restartApp(),
   ));
+  await renderApp(services);
 
-  await openRecorder();
+  await pressButton('Save or discard it');
 
   await screen.findByText('You have an unsaved take');
   expect(await saveTake()).toHaveLength(1);
@@ -177,4 +178,28 @@ test('the front camera can record when there is no back camera', async () => {
   await pressButton('Flip to front camera');
 
   expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+});
+
+test('a failed discard is reported in the dialog', async () => {
+  await startTake();
+  jest
+    .spyOn(services.fileSystem, 'removePath')
+    .mockRejectedValue(new Error('I/O error'));
+  await pressButton('Cancel');
+
+  await pressButton('Discard');
+
+  expect(
+    await screen.findByText('That didn’t work. Try again.'),
+  ).toBeOnTheScreen();
+});
+
+test('a permission request that fails counts as denied', async () => {
+  jest
+    .spyOn(services.permissions, 'requestPermission')
+    .mockRejectedValue(new Error('no current Activity'));
+
+  await openRecorder();
+
+  expect(await screen.findByText('Allow microphone access')).toBeVisible();
 });

@@ -1,15 +1,18 @@
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
-import type { TakeState } from '../../state/takeStore';
+import { useTakeStore } from '../../state/StoresContext';
 import { Caption, Column, Fill, Row } from '../../theme/primitives';
 
 interface SaveControlsProps {
-  take: TakeState;
+  onSave(): void;
   onRetake(): void;
 }
 
-export function SaveControls({ take, onRetake }: SaveControlsProps) {
-  if (take.status === 'stopped') {
+export function SaveControls({ onSave, onRetake }: SaveControlsProps) {
+  const isSaving = useTakeStore(state => state.status === 'saving');
+  const saveProgress = useTakeStore(state => state.saveProgress);
+
+  if (!isSaving) {
     return (
       <Row $gap={8}>
         <Button
@@ -25,7 +28,7 @@ export function SaveControls({ take, onRetake }: SaveControlsProps) {
             isLarge
             icon="check"
             label="Save"
-            onPress={take.saveTake}
+            onPress={onSave}
           />
         </Fill>
       </Row>
@@ -34,7 +37,7 @@ export function SaveControls({ take, onRetake }: SaveControlsProps) {
   return (
     <Column $gap={12}>
       <Caption $align="center">Saving your take</Caption>
-      <ProgressBar progress={take.saveProgress} aria-label="Saving your take" />
+      <ProgressBar progress={saveProgress} aria-label="Saving your take" />
     </Column>
   );
 }

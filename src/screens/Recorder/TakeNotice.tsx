@@ -1,5 +1,6 @@
 import { Notice } from '../../components/Notice';
-import type { StopReason, TakeState } from '../../state/takeStore';
+import { useTakeStore } from '../../state/StoresContext';
+import type { StopReason } from '../../state/takeStore';
 
 const STOP_NOTICES: Record<
   Exclude<StopReason, 'user'>,
@@ -20,11 +21,9 @@ const STOP_NOTICES: Record<
 };
 
 /** Explains a failure, or a stop that the user did not ask for. */
-export function TakeNotice({
-  take: { error, stopReason },
-}: {
-  take: TakeState;
-}) {
+export function TakeNotice() {
+  const error = useTakeStore(state => state.error);
+  const stopReason = useTakeStore(state => state.stopReason);
   if (error !== null) {
     return <Notice message={error.message} detail={error.detail} />;
   }

@@ -8,15 +8,16 @@ import { MAX_DURATION_MS } from '../../domain/project';
 import { formatTime } from '../../format/time';
 import type { CameraPosition } from '../../services/cameraView';
 import type { Recorder } from '../../services/recorder';
-import { useServices } from '../../state/StoresContext';
-import { Caption, Card, Fill, NumericText, Row } from '../../theme/primitives';
+import { useServices, useTakeStore } from '../../state/StoresContext';
+import { Caption, Card, Fill, Row } from '../../theme/primitives';
 import { RADII } from '../../theme/tokens';
+import { ElapsedTime } from './ElapsedTime';
 import { RecorderLayout } from './RecorderLayout';
-import { useTake } from './useTake';
 
 export function VideoRecorder() {
   const { CameraView } = useServices();
-  const take = useTake();
+  const hasTake = useTakeStore(state => state.status !== 'ready');
+  const startTake = useTakeStore(state => state.startTake);
   const cameraRef = useRef<Recorder>(null);
   const [position, setPosition] = useState<CameraPosition>('back');
   const [cameraStatus, setCameraStatus] = useState<
@@ -31,9 +32,8 @@ export function VideoRecorder() {
 
   return (
     <RecorderLayout
-      take={take}
       canStart={cameraStatus === 'ready'}
-      onStart={() => cameraRef.current && take.startTake(cameraRef.current)}
+      onStart={() => cameraRef.current && startTake(cameraRef.current)}
     >
       <Preview>
         <CameraView
@@ -59,9 +59,7 @@ export function VideoRecorder() {
         )}
       </Preview>
       <Row $gap={8}>
-        <NumericText role="timer" $size="display" $weight="light">
-          {formatTime(take.elapsedMs)}
-        </NumericText>
+        <ElapsedTime $size="display" />
         <Fill>
           <Caption>of {formatTime(MAX_DURATION_MS)}</Caption>
         </Fill>
@@ -70,7 +68,7 @@ export function VideoRecorder() {
           icon="camera-flip-outline"
           label="Flip"
           aria-label={`Flip to ${otherPosition} camera`}
-          disabled={take.status !== 'ready'}
+          disabled={hasTake}
           onPress={switchCamera}
         />
       </Row>

@@ -31,14 +31,14 @@ export function usePermissions(
   return deniedNames;
 }
 
-/** Checks in sequence, because the system shows one prompt at a time. */
+/** Checks in sequence, because the system shows one prompt at a time. A failed check is a denial. */
 async function findDeniedNames(
   names: readonly PermissionName[],
   isGranted: (name: PermissionName) => Promise<boolean>,
 ) {
   const deniedNames: PermissionName[] = [];
   for (const name of names) {
-    if (!(await isGranted(name))) {
+    if (!(await isGranted(name).catch(() => false))) {
       deniedNames.push(name);
     }
   }

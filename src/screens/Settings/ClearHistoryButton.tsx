@@ -25,14 +25,15 @@ export function ClearHistoryButton() {
         label="Clear history"
         onPress={() => setStatus('confirming')}
       />
-      <ConfirmDialog
-        isVisible={status === 'confirming'}
-        title="Clear history?"
-        description="This removes the list of what you opened, separated and exported. Your projects stay."
-        confirmLabel="Clear"
-        onConfirm={clearHistory}
-        onCancel={() => setStatus('idle')}
-      />
+      {status === 'confirming' && (
+        <ConfirmDialog
+          title="Clear history?"
+          description="This removes the list of what you opened, separated and exported. Your projects stay."
+          confirmLabel="Clear"
+          onConfirm={clearHistory}
+          onCancel={() => setStatus('idle')}
+        />
+      )}
     </>
   );
 }

@@ -50,14 +50,15 @@ function ModelRow({ model }: { model: DetailModel }) {
           </Row>
         }
       />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title={`Delete the ${name.toLowerCase()} model?`}
-        description="Tracks that you have already split are kept. You’ll need a connection to download it again."
-        confirmLabel="Delete"
-        onConfirm={() => deleteModel(model.id)}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={`Delete the ${name.toLowerCase()} model?`}
+          description="Tracks that you have already split are kept. You’ll need a connection to download it again."
+          confirmLabel="Delete"
+          onConfirm={() => deleteModel(model.id)}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }
