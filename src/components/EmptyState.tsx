@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { Column, Text } from '../theme/primitives';
 
@@ -10,7 +11,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Fills the space of absent content, and says what to do next. */
+/** Fills the space of absent content, and says what to do next. It scrolls if it must. */
 export function EmptyState({
   illustration,
   title,
@@ -18,7 +19,11 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   return (
-    <Frame $gap={24}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <Illustration>{illustration}</Illustration>
       <Column $gap={12}>
         <Text role="heading" $size="title" $weight="medium" $align="center">
@@ -31,15 +36,19 @@ export function EmptyState({
         )}
       </Column>
       {children}
-    </Frame>
+    </ScrollView>
   );
 }
 
-const Frame = styled(Column)`
-  flex-grow: 1;
-  justify-content: center;
-  padding: 24px 32px;
-`;
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 24,
+    paddingVertical: 24,
+    paddingHorizontal: 32,
+  },
+});
 
 const Illustration = styled.View`
   align-items: center;

@@ -3,7 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useCloseScreen } from '../navigation/useCloseScreen';
 import { Caption, Fill, Row, Text } from '../theme/primitives';
+import { SCREEN_MARGIN } from '../theme/tokens';
 import { Button } from './Button';
+
+const BAR_PADDING = 4;
 
 /** A back button followed by `children`, below the status bar. */
 export function HeaderBar({ children }: { children: ReactNode }) {
@@ -39,12 +42,16 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps) {
         </Text>
         {subtitle !== undefined && <Caption>{subtitle}</Caption>}
       </Fill>
-      {children}
+      {children || <EndMargin />}
     </HeaderBar>
   );
 }
 
 const Frame = styled(Row)`
   min-height: 56px;
-  padding: 0 4px;
+  padding: 0 ${BAR_PADDING}px;
+`;
+
+const EndMargin = styled.View`
+  width: ${SCREEN_MARGIN - BAR_PADDING}px;
 `;

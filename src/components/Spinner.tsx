@@ -6,5 +6,12 @@ type SpinnerProps = Pick<ActivityIndicatorProps, 'size'> & {
 };
 
 export function Spinner(props: SpinnerProps) {
-  return <ActivityIndicator color={useTheme().colors.accent} {...props} />;
+  return (
+    <ActivityIndicator
+      accessible
+      role="progressbar"
+      color={useTheme().colors.accent}
+      {...props}
+    />
+  );
 }

@@ -17,7 +17,7 @@ export function LoopsSheet() {
     <Sheet
       title="Loops"
       subtitle={`${loopCount} of ${MAX_LOOP_COUNT} saved`}
-      isScrollable={loopCount === 0}
+      isScrollable={false}
       footer={<SaveControls isAtLimit={loopCount >= MAX_LOOP_COUNT} />}
     >
       {loopCount === 0 ? (

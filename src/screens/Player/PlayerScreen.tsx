@@ -1,16 +1,14 @@
 import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Spinner } from '../../components/Spinner';
 import type { ScreenProps } from '../../navigation/routes';
 import { findProject } from '../../state/libraryStore';
 import { useLibraryStore, useProjectStore } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
-import { Column, Fill, Screen } from '../../theme/primitives';
+import { Column, Screen } from '../../theme/primitives';
 import { SCREEN_MARGIN } from '../../theme/tokens';
 import { ChordStrip } from '../Chords/ChordStrip';
 import { ControlPanel } from './ControlPanel';
@@ -47,25 +45,13 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>) {
     <Screen>
       <ScreenHeader title={title} />
       {status === 'failed' ? (
-        <EmptyState
-          illustration={
-            <Icon name="alert-circle-outline" color="danger" size={64} />
-          }
+        <ErrorState
           title="This project can’t be opened"
           description="Its saved data couldn’t be read. Nothing was changed."
-        >
-          <Button
-            variant="primary"
-            isLarge
-            icon="refresh"
-            label="Retry"
-            onPress={() => openProject(projectId)}
-          />
-        </EmptyState>
+          onAction={() => openProject(projectId)}
+        />
       ) : (
-        <SpinnerFrame>
-          <Spinner size="large" aria-label="Opening the project" />
-        </SpinnerFrame>
+        <LoadingState label="Opening the project" />
       )}
     </Screen>
   );
@@ -96,10 +82,6 @@ function PlayerContent() {
     </Screen>
   );
 }
-
-const SpinnerFrame = styled(Fill)`
-  justify-content: center;
-`;
 
 const Content = styled(Column)`
   padding: 0 ${SCREEN_MARGIN}px 8px;

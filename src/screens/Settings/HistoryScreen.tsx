@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { LoadingState } from '../../components/LoadingState';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Spinner } from '../../components/Spinner';
 import type { HistoryAction, HistoryEntry } from '../../domain/history';
 import { formatDateTime } from '../../format/dates';
 import type { ScreenProps } from '../../navigation/routes';
@@ -41,18 +41,14 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
 
   function renderContent() {
     if (history.status === 'loading') {
-      return <Spinner aria-label="Loading history" />;
+      return <LoadingState label="Loading history" />;
     }
     if (history.status === 'failed') {
       return (
-        <EmptyState
-          illustration={
-            <Icon name="alert-circle-outline" color="danger" size={56} />
-          }
+        <ErrorState
           title="History couldn’t be loaded"
-        >
-          <Button icon="refresh" label="Retry" onPress={reloadHistory} />
-        </EmptyState>
+          onAction={reloadHistory}
+        />
       );
     }
     if (history.value.length === 0) {

@@ -1,38 +1,12 @@
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorState, type ErrorStateProps } from '../../components/ErrorState';
 import { Screen } from '../../theme/primitives';
 
-interface ErrorScreenProps {
-  title: string;
-  description: string;
-  actionLabel: string;
-  onAction(): void;
-}
-
-export function ErrorScreen({
-  title,
-  description,
-  actionLabel,
-  onAction,
-}: ErrorScreenProps) {
+export function ErrorScreen(props: ErrorStateProps) {
+  const insets = useSafeAreaInsets();
   return (
-    <Screen>
-      <EmptyState
-        illustration={
-          <Icon name="alert-circle-outline" color="danger" size={64} />
-        }
-        title={title}
-        description={description}
-      >
-        <Button
-          variant="primary"
-          isLarge
-          icon="refresh"
-          label={actionLabel}
-          onPress={onAction}
-        />
-      </EmptyState>
+    <Screen style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <ErrorState {...props} />
     </Screen>
   );
 }

@@ -49,7 +49,6 @@ export function StoresProvider({ services, children }: StoresProviderProps) {
         <ErrorScreen
           title="Your library can’t be opened"
           description="Nothing has been deleted. Check that the phone has free storage and that Partwise is up to date, then try again."
-          actionLabel="Retry"
           onAction={reloadStores}
         />
       )}
