@@ -39,7 +39,8 @@ export function Sheet({
 }: SheetProps) {
   const closeSheet = useCloseScreen();
   const insets = useSafeAreaInsets();
-  const offsetY = useSharedValue(useWindowDimensions().height);
+  const { height: windowHeight } = useWindowDimensions();
+  const offsetY = useSharedValue(windowHeight);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offsetY.get() }],
   }));
@@ -47,25 +48,28 @@ export function Sheet({
   useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
 
   const dragGesture = usePanGesture({
+    testID: 'sheet-drag',
     activeOffsetY: 8,
     onUpdate: ({ translationY }) => {
       'worklet';
       offsetY.set(Math.max(translationY, 0));
     },
-    onDeactivate: ({ translationY, velocityY }) => {
+    onDeactivate: ({ translationY, velocityY, canceled }) => {
       'worklet';
-      if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) {
+      const isClosing =
+        !canceled &&
+        (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY);
+      offsetY.set(withTiming(isClosing ? windowHeight : 0, SLIDE_TIMING));
+      if (isClosing) {
         scheduleOnRN(closeSheet);
       }
-      // Also after a close, which a screen with unsaved input can refuse.
-      offsetY.set(withTiming(0, SLIDE_TIMING));
     },
   });
 
   return (
     <Container behavior="padding" style={{ paddingTop: insets.top + 8 }}>
       <Backdrop aria-hidden focusable={false} onPress={closeSheet} />
-      <Animated.View style={[styles.slider, slideStyle]}>
+      <Animated.View testID="sheet-panel" style={[styles.slider, slideStyle]}>
         <Panel
           role="dialog"
           aria-modal
