@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { formatPercent } from '../format/numbers';
 import {
   Caption,
@@ -10,6 +10,9 @@ import {
 } from '../theme/primitives';
 import { Button } from './Button';
 import { ProgressBar } from './ProgressBar';
+
+/** Cancel replaces the button that starts the operation, so a double tap would press both. */
+const CANCEL_ENABLE_DELAY_MS = 400;
 
 interface ProgressPanelProps {
   title: string;
@@ -29,6 +32,13 @@ export function ProgressPanel({
   onCancel,
   children,
 }: ProgressPanelProps) {
+  const [canCancel, setCanCancel] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setCanCancel(true), CANCEL_ENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Column $gap={16}>
       <Row $gap={12}>
@@ -45,7 +55,12 @@ export function ProgressPanel({
         </NumericText>
       </Row>
       {children ?? <ProgressBar progress={progress} aria-label={title} />}
-      <Button variant="neutral" label="Cancel" onPress={onCancel} />
+      <Button
+        variant="neutral"
+        label="Cancel"
+        disabled={!canCancel}
+        onPress={onCancel}
+      />
     </Column>
   );
 }
