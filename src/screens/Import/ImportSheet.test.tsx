@@ -84,3 +84,26 @@ test('Cancel during an import creates no project', async () => {
   await screen.findByRole('button', { name: 'Files' });
   expect(await repository.listProjects()).toEqual([]);
 });
+
+test('the sheet shows activity while the picker copies a video', async () => {
+  const { services } = await openImportSheet();
+  services.mediaPicker.pickLibraryVideo = () => new Promise(() => {});
+
+  await pressButton('Photo Library');
+
+  expect(
+    screen.getByRole('progressbar', { name: 'Waiting for the file' }),
+  ).toBeVisible();
+});
+
+test('an import opens even if the picked copy cannot be deleted', async () => {
+  const { services } = await openImportSheet();
+  services.mediaPicker.queueFile('song.wav', createSineWav());
+  jest
+    .spyOn(services.fileSystem, 'removePath')
+    .mockRejectedValue(new Error('I/O error'));
+
+  await pressButton('Files');
+
+  expect(await screen.findByRole('button', { name: 'Play' })).toBeVisible();
+});

@@ -1,6 +1,8 @@
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ProgressPanel } from '../../components/ProgressPanel';
 import { Sheet } from '../../components/Sheet';
+import { Spinner } from '../../components/Spinner';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/StoresContext';
 import { useKeepAwake } from '../../state/useKeepAwake';
@@ -13,7 +15,7 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
   const { state, startImport, cancelImport } = useImport(project =>
     navigation.replace('Player', { projectId: project.id }),
   );
-  const disabled = state.status === 'picking';
+  const isPicking = state.status === 'picking';
 
   useKeepAwake(state.status === 'importing');
 
@@ -21,6 +23,13 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
     <Sheet title="Add a song" subtitle="Audio or video, up to 20 minutes">
       {state.status === 'failed' && (
         <Notice message={state.error.message} detail={state.error.detail} />
+      )}
+      {isPicking && (
+        <ListRow
+          leading={<Spinner aria-label="Waiting for the file" />}
+          title="Waiting for the file"
+          subtitle="A long video takes a while to copy"
+        />
       )}
       {state.status === 'importing' ? (
         <ProgressPanel
@@ -35,13 +44,13 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
             <SourceButton
               icon="folder-music-outline"
               label="Files"
-              disabled={disabled}
+              disabled={isPicking}
               onPress={() => startImport(() => mediaPicker.pickFile())}
             />
             <SourceButton
               icon="image-multiple-outline"
               label="Photo Library"
-              disabled={disabled}
+              disabled={isPicking}
               onPress={() => startImport(() => mediaPicker.pickLibraryVideo())}
             />
           </SourceRow>
@@ -49,7 +58,7 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
             <SourceButton
               icon="microphone-outline"
               label="Record Audio"
-              disabled={disabled}
+              disabled={isPicking}
               onPress={() =>
                 navigation.replace('Recorder', { mediaType: 'audio' })
               }
@@ -57,7 +66,7 @@ export function ImportSheet({ navigation }: ScreenProps<'Import'>) {
             <SourceButton
               icon="video-outline"
               label="Record Video"
-              disabled={disabled}
+              disabled={isPicking}
               onPress={() =>
                 navigation.replace('Recorder', { mediaType: 'video' })
               }

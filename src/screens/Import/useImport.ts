@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { toUserError, type UserError } from '../../domain/errors';
 import type { Project } from '../../domain/project';
+import { discardPath } from '../../jobs/storedFiles';
 import type { PickedFile } from '../../services/mediaPicker';
 import { useJobStore, useServices } from '../../state/StoresContext';
 
@@ -26,7 +27,7 @@ export function useImport(onImported: (project: Project) => void) {
     try {
       return await importFile(file, { signal, onProgress });
     } finally {
-      await fileSystem.removePath(file.path);
+      await discardPath(fileSystem, file.path);
     }
   }
 
