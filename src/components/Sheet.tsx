@@ -113,7 +113,11 @@ export function Sheet({
           ) : (
             children
           )}
-          {footer ? <Footer $gap={12}>{footer}</Footer> : null}
+          {footer ? (
+            <Footer testID="sheet-footer" $gap={12}>
+              {footer}
+            </Footer>
+          ) : null}
         </Panel>
       </Animated.View>
     </Container>

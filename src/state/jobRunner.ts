@@ -9,7 +9,7 @@ import {
 import { createId } from '../domain/id';
 import { SEPARATION_FAILED } from '../jobs/separationState';
 
-export type JobKind = 'separation' | 'detailSplit' | 'analysis' | 'export';
+type JobKind = 'separation' | 'detailSplit' | 'analysis' | 'export';
 
 export interface Job {
   id: string;
@@ -100,12 +100,12 @@ export function createJobRunner(
       key.kind,
       key.trackId,
     );
-    if (duplicate !== undefined && duplicate.status !== 'failed') {
+    if (duplicate && isJobActive(duplicate)) {
       return false;
     }
 
     const earlierJobs = getJobs().filter(
-      job => getQueueName(job) === getQueueName(key) && job.status !== 'failed',
+      job => getQueueName(job) === getQueueName(key) && isJobActive(job),
     );
     const job = createJob(key, earlierJobs.length > 0 ? 'waiting' : 'running');
     const controller = new AbortController();
@@ -149,12 +149,12 @@ export function createJobRunner(
     await Promise.all(
       getJobs()
         .filter(isMatch)
-        .map(async ({ id, status }) => {
-          if (status !== 'failed') {
-            controllers.get(id)?.abort();
-            await completions.get(id);
+        .map(async job => {
+          if (isJobActive(job)) {
+            controllers.get(job.id)?.abort();
+            await completions.get(job.id);
           }
-          removeJob(id);
+          removeJob(job.id);
         }),
     );
   }
@@ -175,6 +175,11 @@ export function findJob(
       job.kind === kind &&
       (trackId === undefined || job.trackId === trackId),
   );
+}
+
+/** Returns whether `job` is waiting or running. */
+export function isJobActive(job: Job): boolean {
+  return job.status !== 'failed';
 }
 
 function createJob(key: JobKey, status: Job['status']): Job {

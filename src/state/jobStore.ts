@@ -16,7 +16,7 @@ import { createModelJobs, type ModelJobStores } from './modelJobs';
 import type { SettingsState } from './settingsStore';
 
 export { TRACK_LEVEL_COUNT } from '../audio/separation/trackLevels';
-export { findJob, type Job, type JobKind } from './jobRunner';
+export { findJob, isJobActive, type Job } from './jobRunner';
 
 /** The long operations. They outlive the screen that started them. */
 export interface JobState {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { createTestServices, seedSeparatedProject } from '../../../dev/testing';
 import { openProject, pressButton } from '../../../dev/testing/screenActions';
 
@@ -30,6 +30,14 @@ test('Download works once a phone that started offline is connected', async () =
   await pressButton('Download');
 
   expect(await screen.findByText('Downloaded')).toBeVisible();
+});
+
+test('a failure is shown in the footer, which does not scroll', async () => {
+  await openGuitarSheet('offline');
+
+  const footer = within(screen.getByTestId('sheet-footer'));
+
+  expect(await footer.findByText(OFFLINE_MESSAGE)).toBeVisible();
 });
 
 test('Retry replaces a corrupt download', async () => {

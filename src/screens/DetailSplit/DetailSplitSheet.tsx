@@ -15,7 +15,7 @@ import {
 } from '../../domain/tracks';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCloseScreen } from '../../navigation/useCloseScreen';
-import { findJob } from '../../state/jobStore';
+import { findJob, isJobActive } from '../../state/jobStore';
 import { findModel } from '../../state/modelStore';
 import {
   useJobStore,
@@ -23,6 +23,7 @@ import {
   useProjectStore,
 } from '../../state/StoresContext';
 import { Row, Text } from '../../theme/primitives';
+import { FailureNotice } from './FailureNotice';
 import { ModelCard } from './ModelCard';
 
 export function DetailSplitSheet({ route }: ScreenProps<'DetailSplit'>) {
@@ -72,17 +73,20 @@ function SplitOptions({ track, kind, onSplit }: SplitOptionsProps) {
       title={`Split ${TRACK_NAMES[kind]}`}
       subtitle="Runs on this phone. Audio is never uploaded."
       footer={
-        job && job.status !== 'failed' ? (
+        job && isJobActive(job) ? (
           <JobProgress title="Splitting" job={job} />
         ) : (
-          <Button
-            variant="primary"
-            isLarge
-            icon="call-split"
-            label={isSplit ? 'Split again' : 'Split'}
-            disabled={!isModelReady}
-            onPress={startSplit}
-          />
+          <>
+            <FailureNotice kind={kind} splitError={job?.error} />
+            <Button
+              variant="primary"
+              isLarge
+              icon="call-split"
+              label={isSplit ? 'Split again' : 'Split'}
+              disabled={!isModelReady}
+              onPress={startSplit}
+            />
+          </>
         )
       }
     >
@@ -95,9 +99,6 @@ function SplitOptions({ track, kind, onSplit }: SplitOptionsProps) {
         ))}
       </PartList>
       <ModelCard kind={kind} />
-      {job?.error && (
-        <Notice message={job.error.message} detail={job.error.detail} />
-      )}
       {isSplit && !job && (
         <Notice
           color="success"

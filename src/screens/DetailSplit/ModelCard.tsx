@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import styled from 'styled-components/native';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Spinner } from '../../components/Spinner';
 import {
@@ -10,8 +9,6 @@ import {
   type DetailModel,
   type DetailModelStatus,
 } from '../../domain/detailModel';
-import type { UserError } from '../../domain/errors';
-import { OfflineError } from '../../domain/offlineError';
 import type { SplittableKind } from '../../domain/tracks';
 import { formatSize } from '../../format/numbers';
 import { findModel } from '../../state/modelStore';
@@ -35,16 +32,16 @@ const STATUS_BADGES: Record<DetailModelStatus, BadgeProps> = {
 
 /** The model that splits `kind`: its size, its status and the way to download it. */
 export function ModelCard({ kind }: { kind: SplittableKind }) {
-  const state = useModelStore(modelState => modelState);
-  const { refreshManifest } = state;
-  const model = findModel(state, kind);
+  const model = useModelStore(state => findModel(state, kind));
+  const manifestStatus = useModelStore(state => state.manifestStatus);
+  const refreshManifest = useModelStore(state => state.refreshManifest);
+  const downloadModel = useModelStore(state => state.downloadModel);
   const status = model?.status ?? 'absent';
   const isChecking =
     model === undefined &&
-    (state.manifestStatus === 'idle' || state.manifestStatus === 'checking');
+    (manifestStatus === 'idle' || manifestStatus === 'checking');
   const canDownload =
     !isChecking && (status === 'absent' || status === 'failed');
-  const error = model ? state.downloads[model.id]?.error : state.manifestError;
 
   const isDownloaded = status === 'ready';
   useEffect(() => {
@@ -54,35 +51,30 @@ export function ModelCard({ kind }: { kind: SplittableKind }) {
   }, [isDownloaded, refreshManifest]);
 
   return (
-    <>
-      <Frame $gap={12}>
-        <Row $gap={8}>
-          <Fill>
-            <Text $weight="medium">{DETAIL_MODEL_NAMES[kind]} model</Text>
-            {isChecking && <Caption>Checking its size</Caption>}
-            {model && status !== 'downloading' && (
-              <Caption>{formatSize(model.sizeBytes)}</Caption>
-            )}
-          </Fill>
-          {isChecking ? (
-            <Spinner aria-label="Checking for the model" />
-          ) : (
-            <Badge {...STATUS_BADGES[status]} />
+    <Frame $gap={12}>
+      <Row $gap={8}>
+        <Fill>
+          <Text $weight="medium">{DETAIL_MODEL_NAMES[kind]} model</Text>
+          {isChecking && <Caption>Checking its size</Caption>}
+          {model && status !== 'downloading' && (
+            <Caption>{formatSize(model.sizeBytes)}</Caption>
           )}
-        </Row>
-        {model && status === 'downloading' && (
-          <DownloadProgress model={model} />
+        </Fill>
+        {isChecking ? (
+          <Spinner aria-label="Checking for the model" />
+        ) : (
+          <Badge {...STATUS_BADGES[status]} />
         )}
-        {canDownload && (
-          <Button
-            icon={status === 'failed' ? 'refresh' : 'tray-arrow-down'}
-            label={status === 'failed' ? 'Retry' : 'Download'}
-            onPress={() => state.downloadModel(kind)}
-          />
-        )}
-      </Frame>
-      {canDownload && error && <DownloadNotice error={error} />}
-    </>
+      </Row>
+      {model && status === 'downloading' && <DownloadProgress model={model} />}
+      {canDownload && (
+        <Button
+          icon={status === 'failed' ? 'refresh' : 'tray-arrow-down'}
+          label={status === 'failed' ? 'Retry' : 'Download'}
+          onPress={() => downloadModel(kind)}
+        />
+      )}
+    </Frame>
   );
 }
 
@@ -108,14 +100,6 @@ function DownloadProgress({ model }: { model: DetailModel }) {
         onPress={() => cancelDownload(model.id)}
       />
     </Row>
-  );
-}
-
-function DownloadNotice({ error }: { error: UserError }) {
-  return error instanceof OfflineError ? (
-    <Notice color="warning" icon="wifi-off" message={error.message} />
-  ) : (
-    <Notice message={error.message} detail={error.detail} />
   );
 }
 
