@@ -80,6 +80,12 @@ export function Button({
   );
 }
 
+/** Shares its row equally with its siblings. */
+export const FillButton = styled(Button)`
+  flex: 1;
+  padding: 0;
+`;
+
 const Frame = styled(Touchable)<{
   $colors: VariantColors;
   $isLarge: boolean;

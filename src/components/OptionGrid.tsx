@@ -1,7 +1,6 @@
 import { chunk } from 'es-toolkit';
-import styled from 'styled-components/native';
 import { Column, Row, SectionLabel } from '../theme/primitives';
-import { Button } from './Button';
+import { FillButton } from './Button';
 import type { Option } from './SegmentedControl';
 
 interface OptionGridProps<T> {
@@ -27,7 +26,7 @@ export function OptionGrid<T>({
         {chunk(options, columnCount).map((rowOptions, rowIndex) => (
           <Row key={rowIndex} $gap={4}>
             {rowOptions.map(option => (
-              <OptionButton
+              <FillButton
                 key={option.label}
                 role="radio"
                 aria-checked={option.value === value}
@@ -42,8 +41,3 @@ export function OptionGrid<T>({
     </Column>
   );
 }
-
-const OptionButton = styled(Button)`
-  flex: 1;
-  padding: 0;
-`;

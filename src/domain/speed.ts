@@ -3,7 +3,6 @@ import { clamp, round } from 'es-toolkit';
 export const MIN_SPEED = 0.25;
 export const MAX_SPEED = 1.5;
 export const SPEED_STEP = 0.05;
-export const SPEED_PRESETS = [0.5, 0.75, 1] as const;
 
 /** Returns the nearest multiple of SPEED_STEP from MIN_SPEED to MAX_SPEED. */
 export function clampSpeed(speed: number): number {

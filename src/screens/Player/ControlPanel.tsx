@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { Button } from '../../components/Button';
+import { Button, FillButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { formatPitch, formatSpeed } from '../../format/numbers';
@@ -39,11 +39,15 @@ export function ControlPanel() {
 
   return (
     <Frame $gap={6} style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
-      <SpeedAndPitchRows isCollapsed={isNarrow || isShort} />
+      {isNarrow || isShort ? (
+        <CollapsedSpeedAndPitch />
+      ) : (
+        <ExpandedSpeedAndPitch />
+      )}
       <Transport />
       <Row $gap={8}>
         {ROUTE_BUTTONS.map(({ routeName, icon }) => (
-          <RouteButton
+          <FillButton
             key={routeName}
             icon={isNarrow ? undefined : icon}
             iconColor="accent"
@@ -57,17 +61,15 @@ export function ControlPanel() {
   );
 }
 
-function SpeedAndPitchRows({ isCollapsed }: { isCollapsed: boolean }) {
+function ExpandedSpeedAndPitch() {
   const repeatCount = usePlaybackStore(state => state.trainerRepeatCount);
-  const trainerStatus =
-    repeatCount === null ? null : <TrainerStatus repeatCount={repeatCount} />;
-  if (isCollapsed) {
-    return trainerStatus ?? <SpeedAndPitchSummary />;
-  }
-
   return (
     <Column>
-      {trainerStatus ?? <PlaybackSpeedSlider />}
+      {repeatCount === null ? (
+        <PlaybackSpeedSlider />
+      ) : (
+        <TrainerStatus repeatCount={repeatCount} />
+      )}
       <Row $gap={12}>
         <Fill>
           <SpeedPresets />
@@ -81,17 +83,35 @@ function SpeedAndPitchRows({ isCollapsed }: { isCollapsed: boolean }) {
   );
 }
 
-function SpeedAndPitchSummary() {
+function CollapsedSpeedAndPitch() {
   const navigation = useNavigation();
+  const repeatCount = usePlaybackStore(state => state.trainerRepeatCount);
   const speedText = usePlaybackStore(state => formatSpeed(state.speed));
   const pitchText = useOpenProject(project =>
     formatPitch(project.pitchSemitones),
   );
+  const openSheet = () => navigation.navigate('SpeedAndPitch');
+
+  if (repeatCount !== null) {
+    return (
+      <TrainerRow>
+        <Fill>
+          <TrainerStatus repeatCount={repeatCount} />
+        </Fill>
+        <Button
+          variant="link"
+          icon="tune-variant"
+          aria-label="Speed and pitch"
+          onPress={openSheet}
+        />
+      </TrainerRow>
+    );
+  }
   return (
     <SummaryFrame
       aria-label={`Speed ${speedText}, pitch ${pitchText}`}
       accessibilityHint="Changes speed and pitch"
-      onPress={() => navigation.navigate('SpeedAndPitch')}
+      onPress={openSheet}
     >
       <Row $gap={8}>
         <SectionLabel>Speed</SectionLabel>
@@ -113,9 +133,9 @@ const Frame = styled(Column)`
   background-color: ${({ theme }) => theme.colors.panel};
 `;
 
-const RouteButton = styled(Button)`
-  flex: 1;
-  padding: 0;
+/** The margin aligns the last icon with the one in `SummaryFrame`. */
+const TrainerRow = styled(Row)`
+  margin-right: -11px;
 `;
 
 const SummaryFrame = styled(Touchable)`

@@ -1,5 +1,4 @@
-import styled from 'styled-components/native';
-import { Button } from '../../components/Button';
+import { FillButton } from '../../components/Button';
 import { SpeedSlider } from '../../components/SpeedSlider';
 import { Stepper } from '../../components/Stepper';
 import { getOverridingLoop } from '../../domain/loops';
@@ -8,12 +7,17 @@ import {
   MAX_PITCH_SEMITONES,
   MIN_PITCH_SEMITONES,
 } from '../../domain/pitch';
-import { SPEED_PRESETS } from '../../domain/speed';
-import { formatPitch, formatSpeed } from '../../format/numbers';
+import { formatPitch } from '../../format/numbers';
 import { usePlaybackStore, useProjectStore } from '../../state/StoresContext';
 import { useLoopActions, useLoopState } from '../../state/useLoops';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Row } from '../../theme/primitives';
+
+const SPEED_PRESETS = [
+  { value: 0.5, label: '0.5×' },
+  { value: 0.75, label: '0.75×' },
+  { value: 1, label: '1.0×' },
+];
 
 export function PlaybackSpeedSlider() {
   const speed = usePlaybackStore(state => state.speed);
@@ -29,14 +33,14 @@ export function SpeedPresets() {
   const { setSpeed } = useLoopActions();
   return (
     <Row $gap={6} role="radiogroup" aria-label="Speed presets">
-      {SPEED_PRESETS.map(preset => (
-        <PresetButton
-          key={preset}
+      {SPEED_PRESETS.map(({ value, label }) => (
+        <FillButton
+          key={value}
           role="radio"
-          aria-checked={preset === speed}
-          variant={preset === speed ? 'selected' : 'neutral'}
-          label={formatSpeed(preset).replace('0×', '×')}
-          onPress={() => setSpeed(preset)}
+          aria-checked={value === speed}
+          variant={value === speed ? 'selected' : 'neutral'}
+          label={label}
+          onPress={() => setSpeed(value)}
         />
       ))}
     </Row>
@@ -57,8 +61,3 @@ export function PitchStepper() {
     />
   );
 }
-
-const PresetButton = styled(Button)`
-  flex: 1;
-  padding: 0;
-`;

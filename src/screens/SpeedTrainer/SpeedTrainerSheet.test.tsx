@@ -53,3 +53,18 @@ test('the Player shows the speed rising as the loop repeats', async () => {
 
   expect(screen.getByText('Target reached')).toBeOnTheScreen();
 });
+
+test('the collapsed panel changes the pitch without ending the trainer', async () => {
+  const player = await renderTrainer({
+    mediaType: 'video',
+    selection: { startMs: 0, endMs: 1000 },
+  });
+  await pressButton('Start training');
+
+  await pressButton('Speed and pitch');
+  await pressButton('Increase pitch');
+  await pressButton('Close');
+
+  await player.expectStoredProject({ pitchSemitones: 1 });
+  expect(screen.getByRole('button', { name: 'Stop training' })).toBeVisible();
+});
