@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 type AsyncValue<T> =
   | { status: 'loading' }
@@ -23,10 +23,10 @@ export function useAsyncValue<T>(
     };
   }, [loadValue, reloadCount]);
 
-  function reloadValue() {
+  const reloadValue = useCallback(() => {
     setResult({ status: 'loading' });
     setReloadCount(count => count + 1);
-  }
+  }, []);
 
   return [result, reloadValue];
 }
