@@ -4,12 +4,13 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import {
   createTestServices,
   seedImportedProject,
   seedSeparatedProject,
 } from '../../../dev/testing';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { changeAppState, renderApp } from '../../../dev/testing/renderApp';
 import {
   performAccessibilityAction,
   pressButton,
@@ -42,6 +43,8 @@ function pressDialogButton(name) {
   return userEvent.press(dialog.getByRole('button', { name }));
 }
 
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
 test('projects are listed newest first', async () => {
   await renderLibrary();
 
@@ -56,6 +59,15 @@ test('a row gives title, duration, state, key and last-opened time', async () =>
       name: 'Blue Hour, 0:03, Separated, E minor · Just now',
     }),
   ).toBeVisible();
+});
+
+test('the last-opened times are updated on return to the foreground', async () => {
+  await renderLibrary();
+  jest.spyOn(Date, 'now').mockReturnValue(addDays(new Date(), 1).getTime());
+
+  await changeAppState('active');
+
+  expect(screen.getAllByText(/Yesterday$/)).toHaveLength(2);
 });
 
 test('sorting by title reorders the list', async () => {

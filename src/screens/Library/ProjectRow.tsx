@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, {
@@ -9,12 +10,12 @@ import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { Project } from '../../domain/project';
-import { formatRelativeDate } from '../../format/dates';
 import { formatTime } from '../../format/time';
 import { getSongKey } from '../../music/chordDisplay';
 import { Caption, Fill, NumericText, Row, Text } from '../../theme/primitives';
 import { SCREEN_MARGIN } from '../../theme/tokens';
 import { ProjectThumbnail } from './ProjectThumbnail';
+import { useRelativeDate } from './useRelativeDate';
 import { useStateBadge } from './useStateBadge';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -31,12 +32,8 @@ export const ProjectRow = memo(function ProjectRowView({
   const navigation = useNavigation();
   const badge = useStateBadge(project);
   const duration = formatTime(project.durationMs);
-  const details = [
-    getSongKey(project),
-    formatRelativeDate(project.lastOpenedAt),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const lastOpened = useRelativeDate(project.lastOpenedAt);
+  const details = compact([getSongKey(project), lastOpened]).join(' · ');
 
   function renderDeleteAction(swipeable: SwipeableMethods) {
     return (
