@@ -7,6 +7,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import {
+  getPlayheadRate,
   isPlayheadContinuous,
   MAX_REPORT_INTERVAL_MS,
 } from './playback/playheadMotion';
@@ -27,7 +28,7 @@ export function usePlayheadMs(): SharedValue<number> {
 
   useEffect(() => {
     function followState(state: PlaybackState, previous?: PlaybackState) {
-      const isMoving = state.isPlaying && !state.isCountingIn;
+      const isMoving = getPlayheadRate(state) > 0;
       if (!isMoving || !previous || !isPlayheadContinuous(previous, state)) {
         playheadMs.set(state.positionMs);
       }

@@ -13,6 +13,7 @@ import { formatSize } from '../../format/numbers';
 import { formatTimeRange } from '../../format/time';
 import { estimateExportSize } from '../../jobs/exportAudio';
 import { getExportTiming } from '../../jobs/exportPlan';
+import { isJobActive } from '../../state/jobStore';
 import { useProjectStore, useSettingsStore } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Column } from '../../theme/primitives';
@@ -48,7 +49,7 @@ export function ExportSheet() {
   };
   const isEmpty = !mixdown && trackIds.length === 0;
 
-  if (job && job.status !== 'failed') {
+  if (job && isJobActive(job)) {
     return (
       <Sheet title="Export">
         <JobProgress title="Rendering" job={job} />

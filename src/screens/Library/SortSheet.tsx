@@ -2,17 +2,18 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import type { SortOrder } from '../../domain/projectSearch';
-import type { ScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { useSettingsStore } from '../../state/StoresContext';
 import { Column } from '../../theme/primitives';
 import { SORT_OPTIONS } from './sortOptions';
 
-export function SortSheet({ navigation }: ScreenProps<'Sort'>) {
+export function SortSheet() {
+  const closeSheet = useCloseScreen();
   const settings = useSettingsStore(state => state);
 
   function selectSortOrder(sortOrder: SortOrder) {
     settings.updateSettings({ sortOrder });
-    navigation.popTo('Library');
+    closeSheet();
   }
 
   return (

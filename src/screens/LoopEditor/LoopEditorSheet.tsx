@@ -15,7 +15,7 @@ import {
   type LoopSegment,
 } from '../../domain/loops';
 import { getRangeDurationMs } from '../../domain/selection';
-import { formatPreciseTime } from '../../format/preciseTime';
+import { formatPreciseTime } from '../../format/time';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { usePlaybackStore, useProjectStore } from '../../state/StoresContext';

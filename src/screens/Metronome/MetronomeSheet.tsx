@@ -8,6 +8,7 @@ import {
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { CountInMode } from '../../domain/project';
+import { isJobActive } from '../../state/jobStore';
 import { useProjectStore } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Caption, Column, Divider, Text } from '../../theme/primitives';
@@ -69,7 +70,7 @@ function BeatAnalysis() {
   const isAnalyzed = useOpenProject(project => project.analyzedAt !== null);
   const { job, startAnalysis } = useAnalysis();
 
-  if (job && job.status !== 'failed') {
+  if (job && isJobActive(job)) {
     return <JobProgress title="Finding the beat" job={job} />;
   }
   if (isAnalyzed) {

@@ -5,7 +5,7 @@ import { findProject, type LibraryState } from '../libraryStore';
 /** Progress arrives ten times a second. */
 const PROGRESS_REPORTS_PER_FLUSH = 7;
 
-export interface PlayheadSaver {
+interface PlayheadSaver {
   /** Stores a moving playhead within a second, without notifying the library's subscribers. */
   saveProgress(playheadMs: number): void;
   /** Stores the playhead and updates the library store, unless the project is deleted. */

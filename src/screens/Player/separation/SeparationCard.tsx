@@ -4,7 +4,7 @@ import { JobProgress } from '../../../components/JobProgress';
 import { Notice } from '../../../components/Notice';
 import { TrackIcon } from '../../../components/TrackIcon';
 import { BASE_TRACK_KINDS, TRACK_NAMES } from '../../../domain/tracks';
-import { findJob } from '../../../state/jobStore';
+import { findJob, isJobActive } from '../../../state/jobStore';
 import { useJobStore } from '../../../state/StoresContext';
 import { useOpenProject } from '../../../state/useOpenProject';
 import { Caption, Card, Column, Row, Text } from '../../../theme/primitives';
@@ -22,7 +22,7 @@ export function SeparationCard({ peaks }: { peaks: Uint8Array }) {
   const separateProject = useJobStore(state => state.separateProject);
   const isShort = useIsShort();
 
-  if (job && job.status !== 'failed') {
+  if (job && isJobActive(job)) {
     return (
       <Card>
         <JobProgress

@@ -7,7 +7,7 @@ import {
   moveBoundary,
   type RangeBoundary,
 } from '../../../domain/selection';
-import { formatPreciseTime } from '../../../format/preciseTime';
+import { formatPreciseTime } from '../../../format/time';
 import { useLoopActions } from '../../../state/useLoops';
 import { useOpenProject } from '../../../state/useOpenProject';
 import { Text } from '../../../theme/primitives';

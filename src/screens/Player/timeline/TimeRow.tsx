@@ -6,8 +6,11 @@ import {
   type TimeRange,
 } from '../../../domain/loops';
 import { getRangeDurationMs } from '../../../domain/selection';
-import { formatPreciseTime } from '../../../format/preciseTime';
-import { formatTime, formatTimeRange } from '../../../format/time';
+import {
+  formatPreciseTime,
+  formatTime,
+  formatTimeRange,
+} from '../../../format/time';
 import { usePlaybackStore } from '../../../state/StoresContext';
 import { useLoopActions, useLoopState } from '../../../state/useLoops';
 import { useOpenProject } from '../../../state/useOpenProject';

@@ -1,6 +1,9 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { VideoViewHandle } from '../../../services/videoView';
-import { isPlayheadContinuous } from '../../../state/playback/playheadMotion';
+import {
+  getPlayheadRate,
+  isPlayheadContinuous,
+} from '../../../state/playback/playheadMotion';
 import type { PlaybackState } from '../../../state/playbackStore';
 import { usePlaybackStore, useStores } from '../../../state/StoresContext';
 import {
@@ -12,24 +15,16 @@ import {
   type SyncStep,
 } from './videoSync';
 
-function getClockRate({
-  isPlaying,
-  isCountingIn,
-  rate,
-}: PlaybackState): number {
-  return isPlaying && !isCountingIn ? rate : 0;
-}
-
 /** Returns whether the audio has jumped, by a seek or a loop wrap, or has just stopped. */
 function isSeekRequired(
   previous: PlaybackState,
   current: PlaybackState,
 ): boolean {
-  if (getClockRate(current) > 0) {
+  if (getPlayheadRate(current) > 0) {
     return !isPlayheadContinuous(previous, current);
   }
   return (
-    getClockRate(previous) > 0 || current.positionMs !== previous.positionMs
+    getPlayheadRate(previous) > 0 || current.positionMs !== previous.positionMs
   );
 }
 
@@ -44,7 +39,7 @@ export function useVideoSync() {
       const { state, seekTargetMs } = planStep(syncState.current, {
         now: Date.now(),
         positionMs: playback.getState().getPositionMs(),
-        rate: getClockRate(playback.getState()),
+        rate: getPlayheadRate(playback.getState()),
       });
       syncState.current = state;
       if (seekTargetMs !== null) {
@@ -66,7 +61,7 @@ export function useVideoSync() {
 
   return {
     ref: videoRef,
-    isPlaying: usePlaybackStore(state => getClockRate(state) > 0),
+    isPlaying: usePlaybackStore(state => getPlayheadRate(state) > 0),
     rate: usePlaybackStore(state => state.rate),
     onLoad: () => runSyncStep(planSeek),
     onProgress: (videoPositionMs: number) =>
