@@ -56,6 +56,8 @@ export function createTranscoder(wasmModule: Promise<WebAssembly.Module>) {
   }
 
   return {
+    convertFile,
+
     /** Returns null when `input` has an unknown format or no audio stream. */
     async probeAudio(input: Uint8Array): Promise<AudioStreamInfo | null> {
       const { runFfprobe } = await openInput(input);

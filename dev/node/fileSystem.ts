@@ -20,7 +20,11 @@ export async function createNodeFileSystem(
     getFileSize: async path => (await fs.stat(path)).size,
     listDirectory,
     makeDirectory,
-    copyFile: fs.copyFile,
+    async copyFile(sourcePath, targetPath) {
+      await fs.copyFile(sourcePath, targetPath);
+      // The copy of a read-only file would be read-only too.
+      await fs.chmod(targetPath, 0o644);
+    },
     movePath: fs.rename,
     removePath,
     readBytes: (path, position, length) =>

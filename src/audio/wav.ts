@@ -32,18 +32,17 @@ export function getWavFileSize(frameCount: number): number {
   return HEADER_SIZE + frameCount * BYTES_PER_FRAME;
 }
 
+export function encodeAscii(text: string): Uint8Array {
+  return Uint8Array.from(text, character => character.charCodeAt(0));
+}
+
 export function createWavHeader(frameCount: number): Uint8Array {
   const header = new Uint8Array(HEADER_SIZE);
   const view = new DataView(header.buffer);
-  const writeTag = (offset: number, tag: string) =>
-    header.set(
-      Array.from(tag, character => character.charCodeAt(0)),
-      offset,
-    );
 
-  writeTag(0, 'RIFF');
+  header.set(encodeAscii('RIFF'), 0);
   view.setUint32(4, getWavFileSize(frameCount) - 8, true);
-  writeTag(8, 'WAVEfmt ');
+  header.set(encodeAscii('WAVEfmt '), 8);
   view.setUint32(16, FORMAT_CHUNK_SIZE, true);
   view.setUint16(20, PCM_FORMAT_TAG, true);
   view.setUint16(22, CHANNEL_COUNT, true);
@@ -51,7 +50,7 @@ export function createWavHeader(frameCount: number): Uint8Array {
   view.setUint32(28, SAMPLE_RATE * BYTES_PER_FRAME, true);
   view.setUint16(32, BYTES_PER_FRAME, true);
   view.setUint16(34, BITS_PER_SAMPLE, true);
-  writeTag(36, 'data');
+  header.set(encodeAscii('data'), 36);
   view.setUint32(DATA_SIZE_OFFSET, frameCount * BYTES_PER_FRAME, true);
   return header;
 }

@@ -1,6 +1,6 @@
 import { createAudioConverter } from '../audio/import/convertAudio';
-import type { MediaInfo } from '../audio/import/probeMedia';
-import { UnreadableFileError } from '../audio/import/unreadableFileError';
+import type { MediaInfo } from '../audio/probe/mediaInfo';
+import { UnreadableFileError } from '../audio/probe/unreadableFileError';
 import { getMemoryBudgetBytes } from '../audio/memoryBudget';
 import {
   convertFramesToMs,
@@ -59,7 +59,7 @@ export async function decodeSource(
   );
   const durationMs = Math.max(Math.round(convertFramesToMs(frameCount)), 1);
   // A file can misstate its length.
-  requireDuration(durationMs, source);
+  requireDuration(durationMs, source.durationLimitMs);
 
   const writer = await createWavWriter(
     fileSystem,
@@ -97,10 +97,11 @@ async function checkLimits(
   source: Source,
 ): Promise<void> {
   const { path, media } = source;
-  const durationMs =
-    (await runDecoder(media, audioDecoder.getDurationMs(path))) ||
-    media.headerDurationMs;
-  requireDuration(durationMs, source);
+  const durationMs = Math.max(
+    await runDecoder(media, audioDecoder.getDurationMs(path)),
+    media.headerDurationMs,
+  );
+  requireDuration(durationMs, source.durationLimitMs);
 
   const sampleCount =
     (durationMs / 1000) * media.sampleRate * media.channelCount;
@@ -122,9 +123,9 @@ async function checkLimits(
   );
 }
 
-function requireDuration(
+export function requireDuration(
   durationMs: number,
-  { durationLimitMs }: Source,
+  durationLimitMs: number,
 ): void {
   if (durationMs >= durationLimitMs) {
     throw new UserError(

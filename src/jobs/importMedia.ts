@@ -1,4 +1,4 @@
-import { probeMedia } from '../audio/import/probeMedia';
+import { probeMedia } from '../audio/probe/probeMedia';
 import { computePreviewLevels } from '../audio/peaks';
 import type { Repository } from '../database/repository';
 import { throwIfAborted } from '../domain/errors';
@@ -12,7 +12,12 @@ import {
 } from '../domain/project';
 import type { FileSystem } from '../services/fileSystem';
 import type { PickedFile } from '../services/mediaPicker';
-import { decodeSource, type ImportServices } from './decodeSource';
+import { copySource } from './copySource';
+import {
+  decodeSource,
+  requireDuration,
+  type ImportServices,
+} from './decodeSource';
 import { detectFullDisk, requireFreeSpace } from './freeSpace';
 import type { JobControl } from './job';
 import {
@@ -72,16 +77,17 @@ async function writeProjectFiles(
 ) {
   const { fileSystem } = services;
   const media = await probeMedia(fileSystem, originalPath);
-  await requireFreeSpace(fileSystem, media.sizeBytes);
+  const durationLimitMs = getDurationLimitMs(fileSystem, originalPath);
+  requireDuration(media.headerDurationMs, durationLimitMs);
+  await requireFreeSpace(fileSystem, media.stream.sizeBytes);
   throwIfAborted(control.signal);
 
   const directoryUri = getProjectDirectoryUri(projectId);
   const sourceUri = `${directoryUri}/source.${media.container}`;
   const path = resolveUri(fileSystem, sourceUri);
   await fileSystem.makeDirectory(resolveUri(fileSystem, directoryUri));
-  await fileSystem.copyFile(originalPath, path);
+  await copySource(fileSystem, media, path, control.signal);
 
-  const durationLimitMs = getDurationLimitMs(fileSystem, originalPath);
   const { durationMs, peaks } = await decodeSource(
     services,
     { projectId, path, media, durationLimitMs },
@@ -89,14 +95,13 @@ async function writeProjectFiles(
   );
   return {
     sourceUri,
-    sourceSizeBytes: media.sizeBytes,
+    sourceSizeBytes: media.stream.sizeBytes,
     mediaType: media.mediaType,
     durationMs,
     previewLevels: computePreviewLevels(peaks),
-    thumbnailUri:
-      media.mediaType === 'video'
-        ? await writeThumbnail(services, path, `${directoryUri}/thumbnail.jpg`)
-        : null,
+    thumbnailUri: media.supportsThumbnail
+      ? await writeThumbnail(services, path, `${directoryUri}/thumbnail.jpg`)
+      : null,
   };
 }
 

@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import { probeMedia } from '../audio/import/probeMedia';
+import { probeMedia } from '../audio/probe/probeMedia';
 import { openWavReader, WavFileError } from '../audio/wav';
 import { UserError } from '../domain/errors';
 import type { FileSystem } from '../services/fileSystem';

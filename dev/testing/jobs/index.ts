@@ -1,4 +1,5 @@
 export * from './faults';
+export * from './mediaFiles';
 export * from './mp4Boxes';
 export * from './signalError';
 export * from './storage';

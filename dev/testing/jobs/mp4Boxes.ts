@@ -1,4 +1,6 @@
-import type { Mp4Track } from '../../../src/audio/import/mp4Header';
+import type { Mp4Track } from '../../../src/audio/probe/formats/mp4Boxes';
+
+type TrackCodes = Pick<Mp4Track, 'handler' | 'codec'>;
 
 export function createBox(
   type: string,
@@ -14,7 +16,7 @@ export function createBox(
 
 /** Returns the box structure of an MP4 or MOV file that has no decodable samples. */
 export function createMp4File(
-  tracks: readonly Mp4Track[],
+  tracks: readonly TrackCodes[],
   { brand = 'isom', mediaBox = createBox('mdat', Buffer.alloc(100)) } = {},
 ): Buffer {
   return Buffer.concat([
@@ -24,11 +26,11 @@ export function createMp4File(
   ]);
 }
 
-function createTrackBox({ handler, codec }: Mp4Track): Buffer {
+function createTrackBox({ handler, codec }: TrackCodes): Buffer {
   const sampleDescription = createBox(
     'stsd',
     Buffer.alloc(8),
-    createBox(codec),
+    createBox(codec, Buffer.alloc(64)),
   );
   return createBox(
     'trak',

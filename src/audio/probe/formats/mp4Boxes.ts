@@ -1,14 +1,14 @@
-import type { BinaryFile } from './binaryFile';
-import { UnreadableFileError } from './unreadableFileError';
+import type { BinaryFile } from '../binaryFile';
+import { UnreadableFileError } from '../unreadableFileError';
 
 const BOX_HEADER_SIZE = 8;
 const LARGE_BOX_HEADER_SIZE = 16;
 /** Values of a box's 32-bit size field with a special meaning. */
 const SIZE_TO_END = 0;
 const SIZE_IN_64_BITS = 1;
-/** Offsets of four-character codes in the bodies of `hdlr` and `stsd`. */
+/** Offsets in the bodies of `hdlr` and `stsd`. */
 const HANDLER_OFFSET = 8;
-const CODEC_OFFSET = 12;
+const SAMPLE_ENTRY_OFFSET = 8;
 
 /** `start` and `end` delimit the box's body. */
 interface Box {
@@ -22,6 +22,7 @@ export interface Mp4Track {
   handler: string;
   /** The type of the first sample entry, such as "mp4a". */
   codec: string;
+  sampleEntryPosition: number;
 }
 
 /** Lists the tracks of an ISO base media or QuickTime file, reading only box headers. */
@@ -32,22 +33,27 @@ export async function readMp4Tracks(file: BinaryFile): Promise<Mp4Track[]> {
     throw new UnreadableFileError('damaged');
   }
 
-  async function readCode(track: Box, boxPath: string[], offset: number) {
-    const box = await findBox(file, track, boxPath);
-    return box ? (await file.readRange(box.start + offset, 4)).text : '';
-  }
+  const readCode = async (position: number) =>
+    (await file.readHeader(position, 4)).text;
 
   const tracks: Mp4Track[] = [];
   let track = await findBox(file, movie, ['trak']);
   while (track !== null) {
-    tracks.push({
-      handler: await readCode(track, ['mdia', 'hdlr'], HANDLER_OFFSET),
-      codec: await readCode(
-        track,
-        ['mdia', 'minf', 'stbl', 'stsd'],
-        CODEC_OFFSET,
-      ),
-    });
+    const handlerBox = await findBox(file, track, ['mdia', 'hdlr']);
+    const descriptionBox = await findBox(file, track, [
+      'mdia',
+      'minf',
+      'stbl',
+      'stsd',
+    ]);
+    if (handlerBox !== null && descriptionBox !== null) {
+      const sampleEntryPosition = descriptionBox.start + SAMPLE_ENTRY_OFFSET;
+      tracks.push({
+        handler: await readCode(handlerBox.start + HANDLER_OFFSET),
+        codec: await readCode(sampleEntryPosition + 4),
+        sampleEntryPosition,
+      });
+    }
     track = await findBox(file, { ...movie, start: track.end }, ['trak']);
   }
   return tracks;
@@ -78,7 +84,7 @@ async function readBox(
   position: number,
   parentEnd: number,
 ): Promise<Box> {
-  const { view, text } = await file.readRange(position, LARGE_BOX_HEADER_SIZE);
+  const { view, text } = await file.readHeader(position, LARGE_BOX_HEADER_SIZE);
   const size = view.getUint32(0);
   let start = position + BOX_HEADER_SIZE;
   let end = size === SIZE_TO_END ? parentEnd : position + size;
