@@ -72,6 +72,14 @@ export function getSelectionError({
   return selection && getRangeError(selection, durationMs);
 }
 
+/** Returns the A/B range, or null if there is none or it cannot be looped. */
+export function getValidLoopRange(
+  project: Pick<Project, 'activeLoopId' | 'selection' | 'durationMs'>,
+  loops: readonly LoopSegment[],
+): TimeRange | null {
+  return getSelectionError(project) ? null : getLoopRange(project, loops);
+}
+
 /** Returns the message of the rule that forbids saving the selection, or null if none does. */
 export function getSaveError(
   project: Pick<Project, 'selection' | 'durationMs'>,

@@ -158,18 +158,22 @@ test('detail tracks play in place of their parent while they are shown', async (
   expect(await renderGuitarKinds()).toEqual(['guitar']);
 });
 
-test('looping without an A/B range repeats the whole song', async () => {
-  const { getPlayback, renderOutput } = await openSeparatedPlayback({
-    durationMs: 1000,
-    loopEnabled: true,
-  });
+test.each([null, { startMs: 200, endMs: 200 }])(
+  'looping with the selection %j repeats the whole song',
+  async selection => {
+    const { getPlayback, renderOutput } = await openSeparatedPlayback({
+      durationMs: 1000,
+      loopEnabled: true,
+      selection,
+    });
 
-  getPlayback().play();
-  await renderOutput(2570);
+    getPlayback().play();
+    await renderOutput(2570);
 
-  expect(getPlayback().isPlaying).toBe(true);
-  expect(getPlayback().getPositionMs()).toBe(500);
-});
+    expect(getPlayback().isPlaying).toBe(true);
+    expect(getPlayback().getPositionMs()).toBe(500);
+  },
+);
 
 test('the speed override of a loop applies only while looping is on', async () => {
   const playback = await openSeparatedPlayback({ speed: 0.75 });

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { StepperRow } from '../../components/StepperRow';
-import { getActiveLoop, getLoopRange, getRangeError } from '../../domain/loops';
+import { getActiveLoop, getValidLoopRange } from '../../domain/loops';
 import { MAX_SPEED, MIN_SPEED, SPEED_STEP } from '../../domain/speed';
 import {
   countRepeatsToTarget,
@@ -47,8 +47,7 @@ const FIELDS = [
 export function SpeedTrainerSheet() {
   const closeSheet = useCloseScreen();
   const trainer = useOpenProject(project => project.speedTrainer);
-  const durationMs = useOpenProject(project => project.durationMs);
-  const range = useLoopState(getLoopRange);
+  const range = useLoopState(getValidLoopRange);
   const rangeName = useLoopState(getActiveLoop)?.name ?? 'A/B';
   const editProject = useProjectStore(state => state.editProject);
   const isRunning = usePlaybackStore(
@@ -57,7 +56,7 @@ export function SpeedTrainerSheet() {
   const toggleTrainer = usePlaybackStore(state =>
     isRunning ? state.stopTrainer : state.startTrainer,
   );
-  const hasLoop = range !== null && getRangeError(range, durationMs) === null;
+  const hasLoop = range !== null;
 
   return (
     <Sheet

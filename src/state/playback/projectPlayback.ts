@@ -6,7 +6,7 @@ import {
   type TransportStatus,
 } from '../../audio/playback/transport';
 import { toUserError, type UserError } from '../../domain/errors';
-import { getEffectiveSpeed, getLoopRange } from '../../domain/loops';
+import { getEffectiveSpeed, getValidLoopRange } from '../../domain/loops';
 import { getTrainerSpeed } from '../../domain/speedTrainer';
 import type { Services } from '../../services';
 import type { AutosaveState } from '../autosaveStore';
@@ -154,7 +154,7 @@ export function createProjectPlayback(
     startTrainer() {
       transport.pause();
       editProject({ loopEnabled: true });
-      const range = getLoopRange(getProject(), getContent().loops);
+      const range = getValidLoopRange(getProject(), getContent().loops);
       transport.seekTo(range?.startMs ?? 0);
       trainer = { repeatCount: 0, conditions: getTrainerConditions() };
       play();

@@ -4,7 +4,7 @@ import type { Mix } from '../../audio/mixer/mixer';
 import { convertMsToFrames, convertRangeToFrames } from '../../audio/pcm';
 import { quantizeRate } from '../../audio/playback/rate';
 import type { PlaybackSettings } from '../../audio/playback/timeline';
-import { getLoopRange } from '../../domain/loops';
+import { getValidLoopRange } from '../../domain/loops';
 import type { Project } from '../../domain/project';
 import type { Track } from '../../domain/tracks';
 import { getMixInputs } from '../../jobs/mixInputs';
@@ -32,7 +32,7 @@ export function createSettingsSelector(mixLoader: MixLoader): SettingsSelector {
 
   return (project, { tracks, loops, chordEvents }, speed) => {
     const beats = getBeats(chordEvents);
-    const { startMs, endMs } = getLoopRange(project, loops) ?? {
+    const { startMs, endMs } = getValidLoopRange(project, loops) ?? {
       startMs: 0,
       endMs: project.durationMs,
     };
