@@ -23,7 +23,7 @@ async function openGuitarSheet() {
 
 function getGuitarTrackNames() {
   return screen
-    .getAllByLabelText(/^Mute .*Guitar$/)
+    .getAllByLabelText(/^Mute .*Guitar/)
     .map(button => button.props.accessibilityLabel.replace('Mute ', ''));
 }
 
@@ -36,7 +36,7 @@ test('detail split: the guitar becomes three tracks until detail is switched off
   expect(getGuitarTrackNames()).toEqual([
     'Lead Guitar',
     'Acoustic Guitar',
-    'Remaining Other of Guitar',
+    'Remaining Other (Guitar)',
   ]);
 
   await pressControl('switch', 'Guitar detail');

@@ -108,3 +108,11 @@ export function getBaseKind(
   const parent = tracks.find(({ id }) => id === track.parentTrackId);
   return (parent ?? track).kind as BaseTrackKind;
 }
+
+/** Both Guitar and Other have a "Remaining Other", so its label names the parent. */
+export function getTrackLabel(track: Track, tracks: readonly Track[]): string {
+  const name = TRACK_NAMES[track.kind];
+  return track.kind === 'remaining_other'
+    ? `${name} (${TRACK_NAMES[getBaseKind(track, tracks)]})`
+    : name;
+}

@@ -1,3 +1,4 @@
+import { getVideoExportDirectory } from './exportVideo';
 import { detectFullDisk, isDiskFull } from './freeSpace';
 import type { JobContext } from './job';
 import {
@@ -21,6 +22,7 @@ export async function deleteProject(
     resolveUri(fileSystem, getProjectDirectoryUri(projectId)),
   );
   await discardUnusedTrackSets(context, projectId);
+  await discardPath(fileSystem, getVideoExportDirectory(fileSystem, projectId));
   for (const { outputUri } of exportJobs) {
     if (outputUri !== null) {
       await discardPath(

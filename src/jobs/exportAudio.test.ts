@@ -16,7 +16,8 @@ import { measureFrequency } from '../../dev/testing/audio';
 import { convertMsToFrames } from '../audio/pcm';
 import { CancellationError } from '../domain/errors';
 import { BASE_TRACK_KINDS } from '../domain/tracks';
-import { estimateExportSize, exportAudio } from './exportAudio';
+import { exportAudio } from './exportAudio';
+import { estimateExportSize } from './exportPlan';
 import { resolveUri } from './projectFiles';
 
 let services;

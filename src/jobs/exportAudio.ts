@@ -21,8 +21,6 @@ import {
   type ExportFileTask,
 } from './writeExportFile';
 
-export { estimateExportSize };
-
 const MIME_TYPES: Record<ExportFormat, string> = {
   wav: 'audio/wav',
   m4a: 'audio/mp4',

@@ -9,9 +9,9 @@ import { UserError } from '../domain/errors';
 import type { ExportRequest } from '../domain/exportJob';
 import { getActiveLoop, getLoopRange, type LoopSegment } from '../domain/loops';
 import type { Project } from '../domain/project';
-import type { Track } from '../domain/tracks';
+import { getTrackLabel, type Track } from '../domain/tracks';
 import type { Stretch } from '../services/offlineStretcher';
-import { createExportFileName, getTrackLabel } from './exportFileName';
+import { createExportFileName } from './exportFileName';
 import { getMixInputs, type MixInput } from './mixInputs';
 
 /** 256 kbit/s, the highest rate that either platform's encoder uses. */

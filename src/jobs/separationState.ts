@@ -15,7 +15,7 @@ const IMPORTED_STATE: ProjectChanges = {
   progress: 0,
   errorMessage: null,
 };
-const SEPARATED_STATE: ProjectChanges = {
+export const SEPARATED_STATE: ProjectChanges = {
   state: 'separated',
   progress: 1,
   errorMessage: null,

@@ -5,9 +5,10 @@ import type { Project } from '../domain/project';
 import type { Track } from '../domain/tracks';
 import { deleteProject } from '../jobs/deleteProject';
 import { exportAudio } from '../jobs/exportAudio';
+import { exportVideo } from '../jobs/exportVideo';
 import { importMedia } from '../jobs/importMedia';
 import type { JobContext, JobControl } from '../jobs/job';
-import { INTERRUPTED_STATE } from '../jobs/separationState';
+import { INTERRUPTED_STATE, SEPARATED_STATE } from '../jobs/separationState';
 import type { PickedFile } from '../services/mediaPicker';
 import { deduplicateCall } from './deduplicateCall';
 import { createJobRunner, type Job } from './jobRunner';
@@ -23,14 +24,17 @@ export interface JobState {
   /** A finished or cancelled job leaves the list. A failed one stays until it is retried or dismissed. */
   jobs: Job[];
 
-  // These four never reject. Each resolves to whether it succeeded, and to false if
+  // These five never reject. Each resolves to whether it succeeded, and to false if
   // the same job is already in progress.
   separateProject(projectId: string): Promise<boolean>;
   splitTrack(track: Track): Promise<boolean>;
   analyzeProject(projectId: string): Promise<boolean>;
   exportProject(request: ExportRequest): Promise<boolean>;
+  exportVideo(project: Project): Promise<boolean>;
   /** Also dismisses a failed job. Resolves once the job has left the list. */
   cancelJob(jobId: string): Promise<void>;
+  /** Returns a project that has tracks to `separated` after a repeated separation failed. */
+  keepTracks(projectId: string): void;
 
   /** Leaves `file` in place. Rejects with UserError or CancellationError. */
   importFile(file: PickedFile, control: JobControl): Promise<Project>;
@@ -115,7 +119,23 @@ export function createJobStore(
           },
         ),
 
+      exportVideo: videoProject =>
+        runProjectJob(
+          { kind: 'export', projectId: videoProject.id, trackId: null },
+          async control => {
+            await control.waitForQueue();
+            await exportVideo(context.services, videoProject, control);
+          },
+        ),
+
       cancelJob: jobId => runner.cancelJobs(({ id }) => id === jobId),
+
+      keepTracks(projectId) {
+        library.getState().editProject(projectId, SEPARATED_STATE);
+        runner.cancelJobs(
+          job => job.projectId === projectId && job.kind === 'separation',
+        );
+      },
 
       importFile: (file, control) =>
         deduplicateCall(importsByPath, file.path, async () => {

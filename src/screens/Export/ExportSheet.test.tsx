@@ -7,6 +7,7 @@ import {
   seedImportedProject,
   seedSeparatedProject,
 } from '../../../dev/testing';
+import { pauseWrites } from '../../../dev/testing/jobs';
 import {
   openProject,
   pressButton,
@@ -85,4 +86,40 @@ test('a failed export shows the cause and can be repeated', async () => {
 
   expect(await screen.findByText('Not enough storage')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Export mix' })).toBeEnabled();
+});
+
+test('a selection that is too short to loop is not offered', async () => {
+  await seedImportedProject(services, {
+    selection: { startMs: 500, endMs: 500 },
+  });
+
+  await openExportSheet();
+
+  expect(screen.queryByRole('switch', { name: 'Active loop only' })).toBeNull();
+});
+
+test('a track that a new separation replaces is no longer selected', async () => {
+  await seedSeparatedProject(services, { analyzedAt: 1 });
+  await openProject(services);
+  const { resumeWrites } = pauseWrites(services);
+  await pressButton('Project menu');
+  await pressButton('Separate again');
+  await pressButton('Separate');
+  await pressButton('Export');
+  await pressControl('radio', 'Tracks');
+  await pressControl('checkbox', 'Bass');
+
+  resumeWrites();
+
+  expect(await screen.findByText('Nothing selected')).toBeVisible();
+});
+
+test('a video project shares its original video', async () => {
+  await seedImportedProject(services, { mediaType: 'video' });
+  await openExportSheet();
+
+  await pressButton('Share the original video');
+
+  const [path] = await findSharedPaths();
+  expect(basename(path)).toBe('Test Song - Video.mp4');
 });

@@ -1,25 +1,29 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { JobProgress } from '../../components/JobProgress';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { EXPORT_FORMAT_OPTIONS } from '../../components/options';
-import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { ExportRequest } from '../../domain/exportJob';
-import { getLoopRange } from '../../domain/loops';
+import { getValidLoopRange } from '../../domain/loops';
 import { formatSize } from '../../format/numbers';
 import { formatTimeRange } from '../../format/time';
-import { estimateExportSize } from '../../jobs/exportAudio';
-import { getExportTiming } from '../../jobs/exportPlan';
+import { estimateExportSize, getExportTiming } from '../../jobs/exportPlan';
 import { isJobActive } from '../../state/jobStore';
-import { useProjectStore, useSettingsStore } from '../../state/StoresContext';
+import {
+  useJobStore,
+  useProjectStore,
+  useSettingsStore,
+} from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Column } from '../../theme/primitives';
 import { MixSummary } from './MixSummary';
 import { TrackChecklist } from './TrackChecklist';
-import { useExport } from './useExport';
+import { useExportJob } from './useExportJob';
 
 const CONTENT_OPTIONS = [
   { value: true, label: 'Current mix' },
@@ -30,16 +34,22 @@ export function ExportSheet() {
   const project = useOpenProject(openProject => openProject);
   const tracks = useProjectStore(state => state.tracks);
   const loops = useProjectStore(state => state.loops);
-  const { job, startExport } = useExport(project.id);
+  const exportProject = useJobStore(state => state.exportProject);
+  const exportVideo = useJobStore(state => state.exportVideo);
+  const job = useExportJob(project.id);
 
   const [mixdown, setMixdown] = useState(true);
-  const [trackIds, setTrackIds] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [loopOnly, setLoopOnly] = useState(false);
   const [format, setFormat] = useState(
     useSettingsStore(state => state.exportFormat),
   );
 
-  const loopRange = getLoopRange(project, loops);
+  // A job that finishes while the sheet is open can replace the selected tracks.
+  const trackIds = selectedIds.filter(selectedId =>
+    tracks.some(({ id }) => id === selectedId),
+  );
+  const loopRange = getValidLoopRange(project, loops);
   const request: ExportRequest = {
     projectId: project.id,
     mixdown,
@@ -89,7 +99,7 @@ export function ExportSheet() {
             icon="export-variant"
             label={getActionLabel(request)}
             disabled={isEmpty}
-            onPress={() => startExport(request)}
+            onPress={() => exportProject(request)}
           />
         </>
       }
@@ -112,7 +122,7 @@ export function ExportSheet() {
           <TrackChecklist
             tracks={tracks}
             selectedIds={trackIds}
-            onChange={setTrackIds}
+            onChange={setSelectedIds}
           />
         )}
         {loopRange && (
@@ -121,6 +131,14 @@ export function ExportSheet() {
             subtitle={formatTimeRange(loopRange)}
             isOn={loopOnly}
             onChange={setLoopOnly}
+          />
+        )}
+        {project.mediaType === 'video' && (
+          <ListRow
+            title="Share the original video"
+            subtitle="With its own sound, not your mix"
+            trailing={<Icon name="export-variant" color="accent" />}
+            onPress={() => exportVideo(project)}
           />
         )}
       </Column>

@@ -8,6 +8,7 @@ import {
   getBaseKind,
   getBaseTracks,
   getChildTracks,
+  getTrackLabel,
   TRACK_NAMES,
   type Track,
 } from '../../domain/tracks';
@@ -37,6 +38,7 @@ export function TrackChecklist({
           <ListRow
             key={track.id}
             role="checkbox"
+            aria-label={getTrackLabel(track, tracks)}
             aria-checked={isSelected}
             title={TRACK_NAMES[track.kind]}
             leading={

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { Touchable } from '../../../components/Touchable';
 import { getEffectiveGain, getVisibleTracks } from '../../../domain/mix';
 import {
-  TRACK_NAMES,
+  getTrackLabel,
   type BaseTrackKind,
   type Track,
   type TrackChanges,
@@ -26,13 +26,9 @@ export const TrackRow = memo(({ track, baseKind }: TrackRowProps) => {
   const isAudible = useProjectStore(
     state => getEffectiveGain(track, getVisibleTracks(state.tracks)) > 0,
   );
+  const label = useProjectStore(state => getTrackLabel(track, state.tracks));
   const editTrack = (changes: TrackChanges) =>
     editTracks({ [track.id]: changes });
-  // Both Guitar and Other have a child of this kind.
-  const label =
-    track.kind === 'remaining_other'
-      ? `${TRACK_NAMES[track.kind]} of ${TRACK_NAMES[baseKind]}`
-      : TRACK_NAMES[track.kind];
 
   return (
     <Row $gap={4}>

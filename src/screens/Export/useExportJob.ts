@@ -1,12 +1,10 @@
 import { useEffect } from 'react';
-import { findJob } from '../../state/jobStore';
+import { findJob, type Job } from '../../state/jobStore';
 import { useJobStore, useStores } from '../../state/StoresContext';
 
 /** Returns the project's export job. Unmounting cancels it, so that no share sheet opens later. */
-export function useExport(projectId: string) {
+export function useExportJob(projectId: string): Job | undefined {
   const { jobs } = useStores();
-  const job = useJobStore(state => findJob(state, projectId, 'export'));
-  const startExport = useJobStore(state => state.exportProject);
 
   useEffect(
     () => () => {
@@ -18,5 +16,5 @@ export function useExport(projectId: string) {
     [jobs, projectId],
   );
 
-  return { job, startExport };
+  return useJobStore(state => findJob(state, projectId, 'export'));
 }
