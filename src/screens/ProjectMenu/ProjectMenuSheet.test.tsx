@@ -23,16 +23,28 @@ test('Remove vocals mutes them and closes the menu', async () => {
   expect(screen.getByRole('switch', { name: 'Mute Vocals' })).toBeChecked();
 });
 
-test('the tracks stay in the mixer when separating again fails', async () => {
-  const player = await renderPlayer({ isSeparated: true });
-  player.services.device.freeBytes = 1000;
+describe('when separating again fails', () => {
+  let player;
 
-  await pressButton('Project menu');
-  await pressButton('Separate again');
-  await pressButton('Separate');
+  beforeEach(async () => {
+    player = await renderPlayer({ isSeparated: true });
+    player.services.device.freeBytes = 1000;
+    await pressButton('Project menu');
+    await pressButton('Separate again');
+    await pressButton('Separate');
+    await screen.findByText('Not enough storage');
+  });
 
-  await screen.findByText('Not enough storage');
-  expect(screen.getAllByLabelText(/ volume$/)).toHaveLength(6);
+  test('the tracks stay in the mixer', () => {
+    expect(screen.getAllByLabelText(/ volume$/)).toHaveLength(6);
+  });
+
+  test('keeping the tracks clears the failure', async () => {
+    await pressButton('Keep the current tracks');
+
+    await player.expectStoredProject({ state: 'separated' });
+    expect(screen.queryByText('Not enough storage')).toBeNull();
+  });
 });
 
 test('an unseparated project has no mix actions', async () => {

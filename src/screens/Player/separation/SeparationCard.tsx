@@ -5,7 +5,7 @@ import { Notice } from '../../../components/Notice';
 import { TrackIcon } from '../../../components/TrackIcon';
 import { BASE_TRACK_KINDS, TRACK_NAMES } from '../../../domain/tracks';
 import { findJob, isJobActive } from '../../../state/jobStore';
-import { useJobStore } from '../../../state/StoresContext';
+import { useJobStore, useProjectStore } from '../../../state/StoresContext';
 import { useOpenProject } from '../../../state/useOpenProject';
 import { Caption, Card, Column, Row, Text } from '../../../theme/primitives';
 import { getTint, type ColorName } from '../../../theme/themes';
@@ -20,6 +20,8 @@ export function SeparationCard({ peaks }: { peaks: Uint8Array }) {
   const errorMessage = useOpenProject(project => project.errorMessage);
   const job = useJobStore(state => findJob(state, projectId, 'separation'));
   const separateProject = useJobStore(state => state.separateProject);
+  const keepTracks = useJobStore(state => state.keepTracks);
+  const hasTracks = useProjectStore(state => state.tracks.length > 0);
   const isShort = useIsShort();
 
   if (job && isJobActive(job)) {
@@ -69,6 +71,13 @@ export function SeparationCard({ peaks }: { peaks: Uint8Array }) {
         label={hasFailed ? 'Retry' : 'Separate'}
         onPress={() => separateProject(projectId)}
       />
+      {hasFailed && hasTracks && (
+        <Button
+          variant="neutral"
+          label="Keep the current tracks"
+          onPress={() => keepTracks(projectId)}
+        />
+      )}
     </Card>
   );
 }
