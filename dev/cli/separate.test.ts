@@ -45,6 +45,12 @@ test('--detail writes the children of that track', async () => {
   ]);
 });
 
+test('a name of only dots stays inside the output directory', async () => {
+  const { outputDirectory } = await runSeparate({ '...wav': WAV_BYTES });
+
+  expect(await listFiles(outputDirectory)).toContain('...wav/bass.wav');
+});
+
 test('each bad file is reported, and the others are still separated', async () => {
   const { exitCode, stderr, outputDirectory } = await runSeparate(
     { 'notes.mp3': 'plain text', 'song.wav': WAV_BYTES, 'song.mp3': WAV_BYTES },

@@ -28,6 +28,12 @@ function selectModel(parentKind?: SplittableKind) {
       };
 }
 
+/** A name such as "...mp3" keeps its extension, because ".." would be the parent directory. */
+function getDirectoryName(inputPath: string): string {
+  const { name, base } = parse(inputPath);
+  return ['.', '..'].includes(name) ? base : name;
+}
+
 async function separateFiles(
   inputPaths: string[],
   { outputDirectory, detail }: SeparateOptions,
@@ -40,7 +46,7 @@ async function separateFiles(
   await processFiles(
     inputPaths,
     async ({ services, inputPath, mixturePath }) => {
-      const trackDirectory = join(outputDirectory, parse(inputPath).name);
+      const trackDirectory = join(outputDirectory, getDirectoryName(inputPath));
       if (writtenDirectories.has(trackDirectory)) {
         throw new Error(
           `${trackDirectory} already holds the tracks of an earlier file with the same name`,
