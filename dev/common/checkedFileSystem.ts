@@ -1,15 +1,5 @@
 import type { FileSystem } from '../../src/services/fileSystem';
 
-export async function readWholeFile(
-  fileSystem: FileSystem,
-  path: string,
-): Promise<Uint8Array> {
-  const fileSize = await fileSystem.getFileSize(path);
-  return fileSize === 0
-    ? new Uint8Array()
-    : fileSystem.readBytes(path, 0, fileSize);
-}
-
 /** Rejects the calls that fail on a phone, although Node or a browser would accept them. */
 export function addPreconditionChecks(fileSystem: FileSystem): FileSystem {
   async function checkTargetPath(targetPath: string) {

@@ -1,12 +1,12 @@
 import { transfer, type Remote } from 'comlink';
 import type { Services } from '../../src/services';
-import type { FileSystem } from '../../src/services/fileSystem';
-import { readWholeFile } from './checkedFileSystem';
+import { readWholeFile, type FileSystem } from '../../src/services/fileSystem';
 import type { AudioStreamInfo, Transcoder } from './transcoder';
 
 // react-native-audio-api selects a decoder by extension. The patterns match "container/codec".
 const FFMPEG_EXTENSIONS = /\.(mp4|m4a|aac)$/i;
-const FFMPEG_FORMATS = /^mov\/(aac|alac|mp3|flac)$/;
+// The phone's FFmpeg build gets its raw AAC demuxer as a dependency of HLS.
+const FFMPEG_FORMATS = /^(mov\/(aac|alac|mp3|flac)|aac\/aac)$/;
 const MINIAUDIO_FORMATS =
   /^(mp3\/mp[123]|flac\/flac|ogg\/(vorbis|opus|flac)|(wav|w64|aiff)\/(ad)?pcm_\w+)$/;
 

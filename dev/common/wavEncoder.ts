@@ -1,8 +1,10 @@
 import { clamp } from 'es-toolkit';
-import { BYTES_PER_FRAME, SAMPLE_RATE } from '../../src/audio/pcm';
+import {
+  BYTES_PER_FRAME,
+  INT16_FULL_SCALE,
+  SAMPLE_RATE,
+} from '../../src/audio/pcm';
 import { createWavHeader } from '../../src/audio/wav';
-
-export const FULL_SCALE = 32768;
 
 /** Returns a 16-bit PCM WAV file with any number of equally long channels. */
 export function encodeWav(
@@ -26,9 +28,9 @@ export function encodeWav(
   channels.forEach((channel, channelIndex) => {
     for (let frameIndex = 0; frameIndex < channel.length; frameIndex++) {
       samples[frameIndex * channels.length + channelIndex] = clamp(
-        Math.round(channel[frameIndex] * FULL_SCALE),
-        -FULL_SCALE,
-        FULL_SCALE - 1,
+        Math.round(channel[frameIndex] * INT16_FULL_SCALE),
+        -INT16_FULL_SCALE,
+        INT16_FULL_SCALE - 1,
       );
     }
   });

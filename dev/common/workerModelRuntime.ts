@@ -1,10 +1,9 @@
-import type { FileSystem } from '../../src/services/fileSystem';
+import { readWholeFile, type FileSystem } from '../../src/services/fileSystem';
 import type {
   BundledModelName,
   Model,
   ModelRuntime,
 } from '../../src/services/modelRuntime';
-import { readWholeFile } from './checkedFileSystem';
 import type { Interpreter } from './interpreter';
 import type { WorkerHandle } from './workerHandle';
 

@@ -1,5 +1,8 @@
-import { BYTES_PER_FRAME, SAMPLE_RATE } from '../../src/audio/pcm';
-import { FULL_SCALE } from '../common/wavEncoder';
+import {
+  BYTES_PER_FRAME,
+  INT16_FULL_SCALE,
+  SAMPLE_RATE,
+} from '../../src/audio/pcm';
 import { renderDemoSong } from './renderDemoSong';
 import { DURATION_SECONDS } from './score';
 
@@ -12,6 +15,6 @@ test('the demo song peaks between -6 dB and full scale', () => {
     0,
   );
 
-  expect(peak / FULL_SCALE).toBeGreaterThan(0.5);
-  expect(peak / FULL_SCALE).toBeLessThan(0.99);
+  expect(peak / INT16_FULL_SCALE).toBeGreaterThan(0.5);
+  expect(peak / INT16_FULL_SCALE).toBeLessThan(0.99);
 });

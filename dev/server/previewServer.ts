@@ -12,8 +12,6 @@ const SERVED_FILES = {
     'node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf',
   '/preview/sql.wasm': 'node_modules/sql.js/dist/sql-wasm-browser.wasm',
   '/preview/ffmpeg.wasm': 'node_modules/@ffmpeg/core/dist/umd/ffmpeg-core.wasm',
-  '/react-native-audio-api/signalsmithStretch.mjs':
-    'node_modules/react-native-audio-api/src/web-core/custom/wasm-audio-bufffer-source-node-stretcher/signalsmithStretch/SignalsmithStretch.mjs',
 };
 
 const SERVED_DIRECTORIES = {

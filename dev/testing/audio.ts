@@ -10,6 +10,7 @@ import type { PlaybackSettings } from '../../src/audio/playback/timeline';
 import { createTransport } from '../../src/audio/playback/transport';
 import type { FrameReader } from '../../src/audio/wav';
 import type { AudioOutput } from '../../src/services/audioOutput';
+import { measureRms } from '../common/signalMath';
 
 const ONSET_LEVEL = 0.05;
 const MIN_SILENCE_BEFORE_ONSET = convertMsToFrames(50);
@@ -59,6 +60,15 @@ export function measureMaxDifference(
   expected: Float32Array,
 ): number {
   return measurePeak(actual.map((sample, index) => sample - expected[index]));
+}
+
+/** Returns the level of `actual - expected` relative to that of `expected`, in decibels. */
+export function measureErrorDb(
+  actual: Float32Array,
+  expected: Float32Array,
+): number {
+  const error = expected.map((sample, index) => actual[index] - sample);
+  return 20 * Math.log10(measureRms(error) / measureRms(expected));
 }
 
 /** Returns the frequency of a pure tone in hertz, from its zero crossings. */

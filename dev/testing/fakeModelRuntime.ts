@@ -4,16 +4,15 @@ import {
   DETAIL_TRACK_KINDS,
   type SplittableKind,
 } from '../../src/domain/tracks';
-import type { FileSystem } from '../../src/services/fileSystem';
+import { readWholeFile, type FileSystem } from '../../src/services/fileSystem';
 import type { Model, ModelRuntime } from '../../src/services/modelRuntime';
-import { readWholeFile } from '../common/checkedFileSystem';
 import { createNodeModelRuntime } from '../node/modelRuntime';
 
-export const FAKE_CHUNK_FRAME_COUNT = 440320;
+const FAKE_CHUNK_FRAME_COUNT = 440320;
 export const FAKE_MODEL_SIZE_BYTES = 5_000_000;
 
 /** Returns the gain of a fake model's output. The gains are distinct and sum to 1. */
-export function getFakeOutputGain(outputIndex: number, outputCount: number) {
+function getFakeOutputGain(outputIndex: number, outputCount: number) {
   return (2 * (outputIndex + 1)) / (outputCount * (outputCount + 1));
 }
 

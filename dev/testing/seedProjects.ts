@@ -35,7 +35,7 @@ export const TRACK_FREQUENCIES: Record<TrackKind, number> = {
   remaining_other: 3750,
 };
 
-export const TRACK_AMPLITUDE = 0.1;
+const TRACK_AMPLITUDE = 0.1;
 
 const AUDIBLE_LEVEL = TRACK_AMPLITUDE / 20;
 

@@ -1,11 +1,12 @@
 import {
   CHANNEL_COUNT,
   convertMsToFrames,
+  INT16_FULL_SCALE,
   SAMPLE_RATE,
 } from '../../src/audio/pcm';
 import { openWavReader } from '../../src/audio/wav';
 import type { FileSystem } from '../../src/services/fileSystem';
-import { encodeWav, FULL_SCALE } from '../common/wavEncoder';
+import { encodeWav } from '../common/wavEncoder';
 
 interface SineOptions {
   frequency?: number;
@@ -49,7 +50,7 @@ export async function readWavChannel(
   const samples = await readFrames(0, frameCount);
   return new Float32Array(frameCount).map(
     (_, frameIndex) =>
-      samples[frameIndex * CHANNEL_COUNT + channelIndex] / FULL_SCALE,
+      samples[frameIndex * CHANNEL_COUNT + channelIndex] / INT16_FULL_SCALE,
   );
 }
 

@@ -36,8 +36,6 @@ export type TestServices = ReturnType<typeof createProcessServices> & {
   restartApp(): Promise<TestServices>;
 };
 
-export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
-
 /** Everything that outlives a run of the app. */
 interface TestEnvironment {
   fileSystem: FileSystem;

@@ -1,5 +1,5 @@
 import { range, round } from 'es-toolkit';
-import type { FileSystem } from '../services/fileSystem';
+import { readWholeFile, type FileSystem } from '../services/fileSystem';
 import { CHANNEL_COUNT, INT16_FULL_SCALE, SAMPLE_RATE } from './pcm';
 
 export const PEAKS_PER_SECOND = 50;
@@ -54,14 +54,11 @@ export function createPeakMeter(frameCount: number) {
 }
 
 /** Returns PEAKS_PER_SECOND values a second, from 0 to 255 at the song's loudest. */
-export async function readPeaks(
+export function readPeaks(
   fileSystem: FileSystem,
   path: string,
 ): Promise<Uint8Array> {
-  const sizeBytes = await fileSystem.getFileSize(path);
-  return sizeBytes === 0
-    ? new Uint8Array(0)
-    : fileSystem.readBytes(path, 0, sizeBytes);
+  return readWholeFile(fileSystem, path);
 }
 
 /** Returns the mean level of each twelfth of the song, as a fraction of the loudest. */

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import type { Database, SqlStatement, SqlValue } from '../services/database';
 import type { Table } from './table';
 
@@ -17,16 +17,10 @@ export interface Connection {
 
 /** Runs calls one at a time in call order, so that a read never sees half a transaction. */
 export function createConnection(database: Database): Connection {
-  const mutex = new Mutex();
-
-  async function runExclusively<T>(operation: () => Promise<T>): Promise<T> {
-    await mutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      mutex.release();
-    }
-  }
+  const runExclusively = limitAsync(
+    <T>(operation: () => Promise<T>) => operation(),
+    1,
+  );
 
   return {
     async selectRecords(table, clauses = '', parameters = []) {

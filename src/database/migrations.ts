@@ -7,7 +7,7 @@ const PROJECT_REFERENCE =
  * Migration N is at index N - 1, and `PRAGMA user_version` holds the last one applied.
  * Never edit a released migration: append another.
  */
-export const MIGRATIONS: readonly (readonly string[])[] = [
+const MIGRATIONS: readonly (readonly string[])[] = [
   [
     `CREATE TABLE projects (
       id TEXT PRIMARY KEY NOT NULL,

@@ -5,15 +5,12 @@ import {
   createTestContext,
   createTestServices,
   encodeWav,
+  measureRms,
   readWavChannel,
   sumSignals,
   writePickedFile,
 } from '../../dev/testing';
-import {
-  measureEnergy,
-  measureErrorDb,
-  measureMaxStep,
-} from '../../dev/testing/jobs';
+import { measureErrorDb, measureMaxStep } from '../../dev/testing/audio';
 import { convertFramesToMs } from '../audio/pcm';
 import { OVERLAP_FRAME_COUNT } from '../audio/separation/trackWriter';
 import { importMedia } from './importMedia';
@@ -105,7 +102,7 @@ test('the tracks of exactly one chunk sum to it', async () => {
 test('silence gives six silent tracks', async () => {
   const { left } = await separateChannels([createSine({ amplitude: 0 })]);
 
-  expect(left.map(measureEnergy)).toEqual([0, 0, 0, 0, 0, 0]);
+  expect(left.map(measureRms)).toEqual([0, 0, 0, 0, 0, 0]);
 });
 
 test('no track has a step at a chunk boundary', async () => {

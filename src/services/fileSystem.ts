@@ -40,3 +40,13 @@ export interface FileSystem {
   /** Returns a URL from which `Image` can load the file. */
   getFileUrl(path: string): Promise<string>;
 }
+
+export async function readWholeFile(
+  fileSystem: FileSystem,
+  path: string,
+): Promise<Uint8Array> {
+  const sizeBytes = await fileSystem.getFileSize(path);
+  return sizeBytes === 0
+    ? new Uint8Array(0)
+    : fileSystem.readBytes(path, 0, sizeBytes);
+}

@@ -4,11 +4,8 @@ import {
   seedSeparatedProject,
   sumSignals,
 } from '../../dev/testing';
-import {
-  listReferencedFiles,
-  listStoredFiles,
-  measureErrorDb,
-} from '../../dev/testing/jobs';
+import { measureErrorDb } from '../../dev/testing/audio';
+import { listReferencedFiles, listStoredFiles } from '../../dev/testing/jobs';
 import { getVisibleTracks } from '../domain/mix';
 import { getChildTracks } from '../domain/tracks';
 import { resolveUri } from '../jobs/projectFiles';

@@ -1,5 +1,4 @@
 export * from './faults';
 export * from './mediaFiles';
 export * from './mp4Boxes';
-export * from './signalError';
 export * from './storage';

@@ -2,7 +2,7 @@ import type { Mp4Track } from '../../../src/audio/probe/formats/mp4Boxes';
 
 type TrackCodes = Pick<Mp4Track, 'handler' | 'codec'>;
 
-export function createBox(
+function createBox(
   type: string,
   ...bodyParts: (Uint8Array | string)[]
 ): Buffer {

@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
 import {
   createSine,
+  measureRms,
   measureToneLevel,
   sliceSignal,
 } from '../../../dev/testing';
-import { measureEnergy, measureErrorDb } from '../../../dev/testing/jobs';
+import { measureErrorDb } from '../../../dev/testing/audio';
 import { INT16_FULL_SCALE, SAMPLE_RATE } from '../pcm';
 import { createAudioConverter } from './convertAudio';
 
@@ -75,9 +76,9 @@ test('ultrasound does not alias into the audible band', () => {
 
   const { left } = convertChannels([ultrasound], 96000);
 
-  expect(
-    measureEnergy(trimEdges(left)) / measureEnergy(createSine()),
-  ).toBeLessThan(1e-6);
+  expect(measureRms(trimEdges(left)) / measureRms(createSine())).toBeLessThan(
+    1e-3,
+  );
 });
 
 test('5.1 keeps the centre on both sides and each surround on its own', () => {

@@ -3,10 +3,14 @@ import type { AudioOutput } from '../../services/audioOutput';
 import { convertFramesToMs, convertMsToFrames } from '../pcm';
 import type { Playhead } from './blockQueue';
 import { startStreamPlayer, type StreamPlayer } from './streamPlayer';
-import { isFrameInRange, type PlaybackSettings } from './timeline';
+import {
+  BLOCKS_PER_SECOND,
+  isFrameInRange,
+  type PlaybackSettings,
+} from './timeline';
 
-/** Gives ten progress reports a second. */
-const AUDIO_EVENTS_PER_REPORT = 3;
+const REPORTS_PER_SECOND = 10;
+const AUDIO_EVENTS_PER_REPORT = BLOCKS_PER_SECOND / REPORTS_PER_SECOND;
 
 export interface TransportStatus {
   isPlaying: boolean;

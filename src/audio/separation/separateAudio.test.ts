@@ -7,7 +7,7 @@ import {
   readWavChannel,
   sumSignals,
 } from '../../../dev/testing';
-import { measureErrorDb, measureMaxStep } from '../../../dev/testing/jobs';
+import { measureErrorDb, measureMaxStep } from '../../../dev/testing/audio';
 import { SAMPLE_RATE } from '../pcm';
 import { releaseIdleInterpreters } from './interpreterPool';
 import { getTrackPath, separateAudio } from './separateAudio';
