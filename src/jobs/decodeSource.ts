@@ -97,10 +97,12 @@ async function checkLimits(
   source: Source,
 ): Promise<void> {
   const { path, media } = source;
-  const durationMs = Math.max(
-    await runDecoder(media, audioDecoder.getDurationMs(path)),
-    media.headerDurationMs,
-  );
+  // For raw AAC the decoder extrapolates from the first frames, which may be silent.
+  const decoderDurationMs =
+    media.container === 'aac'
+      ? 0
+      : await runDecoder(media, audioDecoder.getDurationMs(path));
+  const durationMs = Math.max(decoderDurationMs, media.headerDurationMs);
   requireDuration(durationMs, source.durationLimitMs);
 
   const sampleCount =

@@ -98,11 +98,22 @@ test.each([
   ['Broadcast WAV', '-write_bext 1 -f wav'],
   ['RF64', '-rf64 always -f wav'],
   ['fragmented MP4', '-movflags frag_keyframe+empty_moov -f mp4'],
+  ['raw AAC', '-f adts'],
   ['3GP', '-c:a aac -f 3gp'],
 ])('%s keeps its duration', async (_name, options) => {
   const { durationMs } = await importBytes(await encodeSine(options));
 
   expect(durationMs / 1000).toBeCloseTo(1, 1);
+});
+
+test('raw AAC is not refused for the length that the decoder extrapolates', async () => {
+  jest
+    .spyOn(context.services.audioDecoder, 'getDurationMs')
+    .mockResolvedValue(90 * 60_000);
+
+  const { state } = await importBytes(await encodeSine('-f adts'));
+
+  expect(state).toBe('imported');
 });
 
 test('a QuickTime video without ftyp gets no thumbnail', async () => {

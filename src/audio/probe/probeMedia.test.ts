@@ -87,6 +87,15 @@ test.each([0, 3600])(
   },
 );
 
+test('counts the frames of a raw AAC file that spans several reads', async () => {
+  const second = await encodeSine('-f adts');
+
+  const media = await probeBytes(Buffer.concat(Array(100).fill(second)));
+
+  // The encoder rounds a second up to 44 frames, and adds one.
+  expect(media.headerDurationMs).toBeCloseTo((100 * 45 * 1024) / 44.1);
+});
+
 test('a QuickTime movie is video in the mp4 container', async () => {
   const bytes = createMp4File([VIDEO_TRACK, AAC_TRACK], { brand: 'qt  ' });
 

@@ -1,7 +1,7 @@
 import type { FileSystem } from '../../services/fileSystem';
-import { CHANNEL_COUNT, SAMPLE_RATE } from '../pcm';
 import { openBinaryFile, type BinaryFile } from './binaryFile';
 import { detectContainer, skipId3Tags } from './container';
+import { probeAac } from './formats/aac';
 import { probeAiff } from './formats/aiff';
 import { probeFlac } from './formats/flac';
 import { probeMp3 } from './formats/mp3';
@@ -18,7 +18,7 @@ const MAX_CHANNEL_COUNT = 32;
 
 const PROBES: Record<Container, (stream: BinaryFile) => Promise<ProbeResult>> =
   {
-    aac: probeRawAac,
+    aac: probeAac,
     aiff: probeAiff,
     flac: probeFlac,
     mp3: probeMp3,
@@ -59,16 +59,5 @@ export async function probeMedia(
     supportsThumbnail: false,
     decodeFailureCause: 'damaged',
     ...result,
-  };
-}
-
-async function probeRawAac(stream: BinaryFile): Promise<ProbeResult> {
-  return {
-    container: 'aac',
-    stream,
-    sampleRate: SAMPLE_RATE,
-    channelCount: CHANNEL_COUNT,
-    // The phone's FFmpeg build may lack the demuxer.
-    decodeFailureCause: 'unsupported',
   };
 }

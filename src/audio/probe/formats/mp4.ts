@@ -2,6 +2,7 @@ import { CHANNEL_COUNT, SAMPLE_RATE } from '../../pcm';
 import type { BinaryFile, Header } from '../binaryFile';
 import type { ProbeResult } from '../mediaInfo';
 import { UnreadableFileError } from '../unreadableFileError';
+import { AAC_CHANNEL_COUNTS } from './aac';
 import { readMp4Tracks } from './mp4Boxes';
 
 /** FairPlay, Common Encryption and Audible. */
@@ -24,8 +25,6 @@ const VERSION_2_CHANNEL_COUNT_OFFSET = 48;
 const AAC_DESCRIPTOR_PATTERN =
   // eslint-disable-next-line no-control-regex
   /esds.{4}\x03[\x80-\xff]*.{4}\x04[\x80-\xff]*.{14}\x05[\x80-\xff]*.(?=..)/s;
-/** By channel configuration. */
-const AAC_CHANNEL_COUNTS = [0, 1, 2, 3, 4, 5, 6, 8];
 
 export async function probeMp4(stream: BinaryFile): Promise<ProbeResult> {
   const tracks = await readMp4Tracks(stream);
