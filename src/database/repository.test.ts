@@ -225,7 +225,7 @@ test('resetting marks an unfinished export as failed', async () => {
 
   await repository.resetExportJobs();
 
-  expect(await repository.listExportJobs(projectId)).toEqual([
-    { ...EXPORT_JOB, status: 'failed', outputUri: null },
-  ]);
+  expect(
+    await database.execute({ sql: 'SELECT status, outputUri FROM exportJobs' }),
+  ).toEqual([{ status: 'failed', outputUri: null }]);
 });

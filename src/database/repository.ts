@@ -176,9 +176,6 @@ function createRepository({
     saveExportJob: (job: ExportJob) =>
       commitStatements(exportJobTable.buildUpserts([job])),
 
-    listExportJobs: (projectId: string) =>
-      selectByProject(exportJobTable, projectId, 'rowid'),
-
     /** Records that no export is rendering and that no rendered file exists. */
     resetExportJobs: () =>
       commitStatements([

@@ -1,9 +1,10 @@
-import { getVideoExportDirectory } from './exportVideo';
 import { detectFullDisk, isDiskFull } from './freeSpace';
 import type { JobContext } from './job';
 import {
   getMixtureUri,
   getProjectDirectoryUri,
+  getProjectExportsUri,
+  resolveCacheUri,
   resolveUri,
 } from './projectFiles';
 import { discardPath, discardUnusedTrackSets } from './storedFiles';
@@ -14,7 +15,6 @@ export async function deleteProject(
   projectId: string,
 ): Promise<void> {
   const { fileSystem } = context.services;
-  const exportJobs = await context.repository.listExportJobs(projectId);
   await detectFullDisk(fileSystem, () => deleteRows(context, projectId));
 
   await discardPath(
@@ -22,15 +22,10 @@ export async function deleteProject(
     resolveUri(fileSystem, getProjectDirectoryUri(projectId)),
   );
   await discardUnusedTrackSets(context, projectId);
-  await discardPath(fileSystem, getVideoExportDirectory(fileSystem, projectId));
-  for (const { outputUri } of exportJobs) {
-    if (outputUri !== null) {
-      await discardPath(
-        fileSystem,
-        `${fileSystem.cacheDirectory}/${outputUri}`,
-      );
-    }
-  }
+  await discardPath(
+    fileSystem,
+    resolveCacheUri(fileSystem, getProjectExportsUri(projectId)),
+  );
 }
 
 async function deleteRows(

@@ -16,6 +16,7 @@ import { measureFrequency } from '../../dev/testing/audio';
 import { convertMsToFrames } from '../audio/pcm';
 import { CancellationError } from '../domain/errors';
 import { BASE_TRACK_KINDS } from '../domain/tracks';
+import { deleteProject } from './deleteProject';
 import { exportAudio } from './exportAudio';
 import { estimateExportSize } from './exportPlan';
 import { resolveUri } from './projectFiles';
@@ -200,6 +201,23 @@ test('the free space must also hold the WAV file from which an M4A file is encod
   await expect(runExport({ format: 'm4a' })).rejects.toThrow(
     'Not enough storage',
   );
+  expect(await listCacheFiles()).toEqual([]);
+});
+
+test('a disk that fills while the export is recorded is reported as full', async () => {
+  jest.spyOn(repository, 'addHistoryEntry').mockImplementation(async () => {
+    services.device.freeBytes = 0;
+    throw new Error('database or disk is full');
+  });
+
+  await expect(runExport()).rejects.toThrow('Not enough storage');
+});
+
+test('deleting the project deletes its exported files', async () => {
+  await runExport();
+
+  await deleteProject({ services, repository }, project.id);
+
   expect(await listCacheFiles()).toEqual([]);
 });
 

@@ -14,7 +14,11 @@ import {
 } from './exportPlan';
 import { detectFullDisk, requireFreeSpace } from './freeSpace';
 import type { JobContext, JobControl } from './job';
-import { EXPORTS_URI } from './projectFiles';
+import {
+  EXPORTS_URI,
+  getProjectExportsUri,
+  resolveCacheUri,
+} from './projectFiles';
 import {
   requiresRendering,
   writeExportFile,
@@ -43,8 +47,8 @@ export async function exportAudio(
   ]);
 
   const id = createId();
-  const outputUri = `${EXPORTS_URI}/${id}`;
-  const outputDirectory = `${fileSystem.cacheDirectory}/${outputUri}`;
+  const outputUri = `${getProjectExportsUri(project.id)}/${id}`;
+  const outputDirectory = resolveCacheUri(fileSystem, outputUri);
   const timing = getExportTiming(request, project, loops);
   const tasks = listExportFiles(request, project, loops, tracks).map(file => ({
     request,
@@ -53,7 +57,7 @@ export async function exportAudio(
     outputDirectory,
   }));
 
-  await fileSystem.removePath(`${fileSystem.cacheDirectory}/${EXPORTS_URI}`);
+  await fileSystem.removePath(resolveCacheUri(fileSystem, EXPORTS_URI));
   await requireFreeSpace(
     fileSystem,
     estimateExportSize(request, project, loops) +
@@ -70,10 +74,11 @@ export async function exportAudio(
     const paths = await detectFullDisk(fileSystem, async () => {
       await repository.saveExportJob(job);
       await fileSystem.makeDirectory(outputDirectory);
-      return writeExportFiles(services, tasks, control);
+      const writtenPaths = await writeExportFiles(services, tasks, control);
+      await repository.saveExportJob({ ...job, status: 'done', outputUri });
+      await repository.addHistoryEntry(project.id, 'exported');
+      return writtenPaths;
     });
-    await repository.saveExportJob({ ...job, status: 'done', outputUri });
-    await repository.addHistoryEntry(project.id, 'exported');
     await shareSheet.shareFiles(paths, MIME_TYPES[request.format]);
   } catch (error) {
     // The row cannot be written on a full disk, or once the project is deleted.

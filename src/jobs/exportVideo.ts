@@ -5,18 +5,16 @@ import type { FileSystem } from '../services/fileSystem';
 import { createExportFileName } from './exportFileName';
 import { detectFullDisk, requireFreeSpace } from './freeSpace';
 import type { JobControl } from './job';
-import { EXPORTS_URI, resolveUri } from './projectFiles';
+import {
+  EXPORTS_URI,
+  getProjectExportsUri,
+  resolveCacheUri,
+  resolveUri,
+} from './projectFiles';
 import { discardPath } from './storedFiles';
 
 const QUICKTIME_SIGNATURE = 'ftypqt  ';
 const SIGNATURE_OFFSET = 4;
-
-export function getVideoExportDirectory(
-  fileSystem: FileSystem,
-  projectId: string,
-): string {
-  return `${fileSystem.cacheDirectory}/${EXPORTS_URI}/${projectId}`;
-}
 
 /** Shares an unchanged copy of a video project's source. It remains until the next export or launch. */
 export async function exportVideo(
@@ -26,11 +24,14 @@ export async function exportVideo(
 ): Promise<void> {
   const sourcePath = resolveUri(fileSystem, project.sourceUri);
   const { extension, mimeType } = await detectVideoType(fileSystem, sourcePath);
-  const outputDirectory = getVideoExportDirectory(fileSystem, project.id);
+  const outputDirectory = resolveCacheUri(
+    fileSystem,
+    getProjectExportsUri(project.id),
+  );
   const fileName = createExportFileName(project.title, 'Video', extension);
   const outputPath = `${outputDirectory}/${fileName}`;
 
-  await fileSystem.removePath(`${fileSystem.cacheDirectory}/${EXPORTS_URI}`);
+  await fileSystem.removePath(resolveCacheUri(fileSystem, EXPORTS_URI));
   await requireFreeSpace(fileSystem, project.sourceSizeBytes);
   try {
     await detectFullDisk(fileSystem, async () => {

@@ -2,7 +2,7 @@ import { CancellationError, UserError } from '../domain/errors';
 import { formatSize } from '../format/numbers';
 import type { FileSystem } from '../services/fileSystem';
 
-export const NOT_ENOUGH_STORAGE = 'Not enough storage';
+const NOT_ENOUGH_STORAGE = 'Not enough storage';
 
 /** Exceeds the app's largest single write, which can fail and leave that much free. */
 const FULL_DISK_FREE_BYTES = 16e6;

@@ -16,6 +16,15 @@ export function resolveUri(fileSystem: FileSystem, uri: string): string {
   return `${fileSystem.documentsDirectory}/${uri}`;
 }
 
+export function resolveCacheUri(fileSystem: FileSystem, uri: string): string {
+  return `${fileSystem.cacheDirectory}/${uri}`;
+}
+
+/** Relative to the cache directory. */
+export function getProjectExportsUri(projectId: string): string {
+  return `${EXPORTS_URI}/${projectId}`;
+}
+
 export function getProjectDirectoryUri(projectId: string): string {
   return `${PROJECTS_URI}/${projectId}`;
 }

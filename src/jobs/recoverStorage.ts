@@ -7,6 +7,7 @@ import {
   getProjectDirectoryUri,
   MODELS_URI,
   PROJECTS_URI,
+  resolveCacheUri,
   resolveUri,
   TRACKS_URI,
 } from './projectFiles';
@@ -34,7 +35,7 @@ export async function recoverStorage(context: JobContext): Promise<void> {
 
   // The files go first, so that the rows can be written on a full disk.
   await Promise.allSettled([
-    fileSystem.removePath(`${fileSystem.cacheDirectory}/${EXPORTS_URI}`),
+    fileSystem.removePath(resolveCacheUri(fileSystem, EXPORTS_URI)),
     fileSystem.removePath(getDownloadDirectory(fileSystem)),
     fileSystem.removePath(getPickedFileDirectory(fileSystem)),
     removeOrphans(
