@@ -41,7 +41,7 @@ const LAYERS = [
   ['screens'],
   ['state'],
   ['jobs'],
-  ['audio', 'music', 'database'],
+  ['audio', 'music', 'database', 'network'],
   ['domain'],
 ];
 
@@ -85,8 +85,8 @@ module.exports = {
     },
     restrictAppImports('src/**'),
     restrictLayerImports('state'),
-    ...['jobs', 'audio', 'music', 'database', 'domain'].map(directory =>
-      restrictLayerImports(directory, REACT),
+    ...['jobs', 'audio', 'music', 'database', 'network', 'domain'].map(
+      directory => restrictLayerImports(directory, REACT),
     ),
     restrictImports('src/native/**', [DEVELOPMENT_CODE]),
   ],
