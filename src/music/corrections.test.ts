@@ -27,6 +27,12 @@ test('a correction replaces the chords in its range', () => {
   expect(formatChart(correctRange([], 'A:min', 500, 1500))).toBe('C Am Am C');
 });
 
+test('an uncorrected beat keeps its identity', () => {
+  const corrections = correctRange([], 'A:min', 500, 1500);
+
+  expect(applyCorrections(BEATS, corrections, 2000)[3]).toBe(BEATS[3]);
+});
+
 test.each([-60, 60])(
   'a correction covers the same beats after they move by %d ms',
   offsetMs => {

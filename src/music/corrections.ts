@@ -18,13 +18,14 @@ export function getBeatRange(
 
 /**
  * Gives each beat the correction that covers its midpoint, so that a correction still
- * applies after a new analysis has moved the beats slightly.
+ * applies after a new analysis has moved the beats slightly. An uncorrected beat keeps
+ * its identity, so that its memoized cell does not render again.
  */
 export function applyCorrections<T extends Beat>(
   beats: readonly T[],
   corrections: readonly ChordCorrection[],
   durationMs: number,
-): (T & { isCorrected: boolean })[] {
+): (T & { isCorrected?: boolean })[] {
   // Corrections never overlap, so one pass over both sorted lists pairs them.
   const sortedCorrections = sortBy(corrections, ['startMs']);
   let correctionIndex = -1;
@@ -36,9 +37,11 @@ export function applyCorrections<T extends Beat>(
       correctionIndex++;
     }
     const correction = sortedCorrections[correctionIndex];
-    const isCorrected = correctionIndex >= 0 && midpointMs < correction.endMs;
-    const { root, quality, bass } = isCorrected ? correction : beat;
-    return { ...beat, root, quality, bass, isCorrected };
+    if (correctionIndex < 0 || midpointMs >= correction.endMs) {
+      return beat;
+    }
+    const { root, quality, bass } = correction;
+    return { ...beat, root, quality, bass, isCorrected: true };
   });
 }
 

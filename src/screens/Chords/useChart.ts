@@ -4,7 +4,7 @@ import { applyCorrections } from '../../music/corrections';
 import { useProjectStore } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
 
-export type ChartBeat = ChordEvent & { isCorrected: boolean };
+export type ChartBeat = ChordEvent & { isCorrected?: boolean };
 
 /** The chord strip, the Chords screen and the chord editor share one result. */
 const getChart = memoizeOne(applyCorrections<ChordEvent>);

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { ErrorState } from '../../components/ErrorState';
@@ -38,7 +38,10 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>) {
     return closeProject;
   }, [projectId, openProject, closeProject]);
 
-  if (status === 'ready') {
+  // React renders a deferred update in slices, which keeps the JS thread responsive.
+  const deferredStatus = useDeferredValue(status);
+
+  if (status === 'ready' && deferredStatus === 'ready') {
     return <PlayerContent />;
   }
   return (
