@@ -14,7 +14,7 @@ export const BEAT_CELL_HEIGHT = 46;
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'correct', label: 'Correct chord' }];
 
-export type BeatPhase = 'past' | 'current' | 'future';
+type BeatPhase = 'past' | 'current' | 'future';
 
 const TEXT_COLORS: Record<BeatPhase, ColorName> = {
   past: 'textSecondary',

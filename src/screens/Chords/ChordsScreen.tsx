@@ -1,18 +1,25 @@
 import { compact } from 'es-toolkit';
+import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { Project } from '../../domain/project';
 import { formatChartText, formatTempoAndMeter } from '../../music/chartText';
+import { getSongKey } from '../../music/chordDisplay';
 import { useProjectStore, useServices } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Screen } from '../../theme/primitives';
 import { SCREEN_MARGIN } from '../../theme/tokens';
+import { PlaybackNotice } from '../Player/PlaybackNotice';
 import { Transport } from '../Player/Transport';
+import { useIsNarrow, useIsWindowShort } from '../Player/windowSize';
 import { AnalysisState } from './AnalysisState';
 import { ChordChart } from './ChordChart';
+import { ChordControls } from './ChordControls';
 import { InstrumentButton } from './diagrams/InstrumentButton';
+import { MatchPitchSwitch } from './MatchPitchSwitch';
 import { useAnalysis } from './useAnalysis';
 import { useChart } from './useChart';
 
@@ -20,14 +27,24 @@ export function ChordsScreen() {
   const insets = useSafeAreaInsets();
   const { shareSheet } = useServices();
   const getProject = useProjectStore(state => state.getProject);
-  const keyText = useOpenProject(formatKeySource);
+  const keyText = useOpenProject(useIsNarrow() ? getSongKey : formatKeySource);
   const beats = useChart();
   const { job } = useAnalysis();
+  const isWindowShort = useIsWindowShort();
+  const [hasShareFailed, setHasShareFailed] = useState(false);
   const showsChart = beats.length > 0 && job === undefined;
 
-  function shareChart() {
+  async function shareChart() {
     const project = getProject();
-    shareSheet.shareText(project.title, formatChartText(project, beats));
+    setHasShareFailed(false);
+    try {
+      await shareSheet.shareText(
+        project.title,
+        formatChartText(project, beats),
+      );
+    } catch {
+      setHasShareFailed(true);
+    }
   }
 
   return (
@@ -48,6 +65,15 @@ export function ChordsScreen() {
           </>
         )}
       </ScreenHeader>
+      <Controls>
+        <PlaybackNotice />
+        {hasShareFailed && (
+          <Notice message="The chart couldn’t be shared" detail="Try again." />
+        )}
+        {showsChart && <ChordControls />}
+        {/* A short window gives this row to the grid. The key selector also has the switch. */}
+        {showsChart && !isWindowShort && <MatchPitchSwitch />}
+      </Controls>
       {showsChart ? <ChordChart beats={beats} /> : <AnalysisState />}
       <TransportPanel style={{ paddingBottom: Math.max(insets.bottom, 12) }}>
         <Transport />
@@ -69,6 +95,11 @@ function formatKeySource({
   }
   return analyzedAt === null ? 'Key not detected yet' : 'No key found';
 }
+
+const Controls = styled.View`
+  gap: 4px;
+  padding: 4px ${SCREEN_MARGIN}px 8px;
+`;
 
 const TransportPanel = styled.View`
   padding: 12px ${SCREEN_MARGIN}px;

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import Animated, {
   useAnimatedStyle,
   withTiming,
@@ -8,6 +7,7 @@ import { isChordChange } from '../../music/beats';
 import { getChordDisplay } from '../../music/chordDisplay';
 import { useOpenProject } from '../../state/useOpenProject';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { useLayoutWidth } from '../Player/useLayoutWidth';
 import { BEAT_CELL_HEIGHT, BeatCell, getBeatPhase } from './BeatCell';
 import type { ChartBeat } from './useChart';
 import { useCurrentBeat } from './useCurrentBeat';
@@ -21,9 +21,9 @@ const SLIDE_TIMING = { duration: 140 };
 export function ScrollingBeats({ beats }: { beats: readonly ChartBeat[] }) {
   const display = useOpenProject(getChordDisplay);
   const { sharedIndex, currentIndex } = useCurrentBeat(beats);
-  const [width, setWidth] = useState(0);
+  const [width, handleLayout] = useLayoutWidth();
   const visibleCount = Math.max(
-    Math.round(width / MIN_TOUCH_SIZE),
+    Math.floor(width / MIN_TOUCH_SIZE),
     PAST_CELL_COUNT + 1,
   );
   const cellWidth = width / visibleCount;
@@ -46,7 +46,7 @@ export function ScrollingBeats({ beats }: { beats: readonly ChartBeat[] }) {
   );
 
   return (
-    <Viewport onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <Viewport onLayout={handleLayout}>
       <Animated.View
         style={[
           { width: beats.length * cellWidth, height: BEAT_CELL_HEIGHT },

@@ -10,9 +10,13 @@ export function useIsNarrow(): boolean {
   return width < MIN_REGULAR_WIDTH * Math.max(fontScale, 1);
 }
 
+export function useIsWindowShort(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height < MIN_REGULAR_HEIGHT * Math.max(fontScale, 1);
+}
+
 /** Returns whether the Player is short of height: in a low window, or beside a video. */
 export function useIsShort(): boolean {
-  const { height, fontScale } = useWindowDimensions();
   const hasVideo = useOpenProject(project => project.mediaType === 'video');
-  return hasVideo || height < MIN_REGULAR_HEIGHT * Math.max(fontScale, 1);
+  return useIsWindowShort() || hasVideo;
 }
