@@ -85,6 +85,12 @@ test('import', async ({ page, app }) => {
   await app.pressButtons('Add a song');
   await app.captureState('import-options', 'Photo Library');
 
+  await stubService(page, 'mediaPicker.pickLibraryVideo', 'pending');
+  await app.pressButtons('Photo Library');
+  await app.captureState('import-waiting', 'Waiting for the file');
+  await page.reload();
+  await app.pressButtons('Add a song');
+
   await pickFile('notes.wav', new Uint8Array(4096).fill(65));
   await app.captureState('import-unreadable', "This file can't be read");
 

@@ -49,6 +49,10 @@ test('separation', async ({ page, app }) => {
   );
   await app.pressButtons(/^Harbor Lights,/);
   await app.captureState('player-missing-audio', 'Separate again');
+
+  await stubService(page, 'fileSystem.getFreeBytes', { result: 0 });
+  await app.pressButtons('Separate again');
+  await app.captureState('player-failed-again', 'Keep the current tracks');
 });
 
 test('video', async ({ page, app }) => {
@@ -61,6 +65,9 @@ test('video', async ({ page, app }) => {
   );
   await page.getByTestId('waveform').click();
   await app.captureState('player-video', /BPM/);
+
+  await app.pressButtons('Export');
+  await app.captureState('export-video', 'Share the original video');
 });
 
 test('practice', async ({ page, app }) => {

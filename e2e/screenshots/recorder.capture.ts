@@ -17,6 +17,11 @@ test('audio recorder', async ({ page, app }) => {
   await app.pressButtons('Stop recording');
   await app.captureState('recorder-stopped', 'Save');
 
+  await page.reload();
+  await app.captureState('library-unsaved-take', 'isn’t saved');
+  await app.pressButtons('Save or discard it');
+  await app.captureState('recorder-unsaved-take', 'an unsaved take');
+
   await app.pressButtons('Cancel');
   await app.captureState('recorder-discard-dialog', 'Discard this take?');
 
