@@ -1,0 +1,1 @@
+"""Source separation: the base six-stem model and the detail models."""
