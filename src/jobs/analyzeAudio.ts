@@ -8,6 +8,7 @@ import {
   type Activations,
 } from '../music/analysis/activations';
 import { decodeActivations } from '../music/analysis/decodeActivations';
+import { createSlicedLoopRunner } from '../music/analysis/slicedLoop';
 import type { Services } from '../services';
 import type { Model } from '../services/modelRuntime';
 import type { JobControl } from './job';
@@ -28,7 +29,12 @@ export async function analyzeAudio(
   const activations = await computeActivations(model, reader, control).finally(
     () => model.dispose(),
   );
-  const analysis = await decodeActivations(activations, control.signal);
+  const runLoop = createSlicedLoopRunner(async () => {
+    // Any native call resolves in a new task. A timer would stall in Android's background.
+    await fileSystem.getFileSize(audioPath);
+    throwIfAborted(control.signal);
+  });
+  const analysis = await decodeActivations(activations, runLoop);
   control.onProgress(1);
   return analysis;
 }

@@ -7,9 +7,13 @@ import {
 } from '../../../dev/testing/activations';
 import { CHORD_QUALITIES } from '../../domain/chords';
 import { decodeActivations } from './decodeActivations';
+import { createSlicedLoopRunner } from './slicedLoop';
 
 function decodeAll(activations) {
-  return decodeActivations(activations, new AbortController().signal);
+  return decodeActivations(
+    activations,
+    createSlicedLoopRunner(async () => {}),
+  );
 }
 
 /** 120 beats per minute from 0 s. */

@@ -3,7 +3,7 @@ import { spellChord } from '../spelling';
 import { averageFrames, type Activations } from './activations';
 import { decodeChords } from './decodeChords';
 import { detectKey } from './detectKey';
-import { createSlicedLoopRunner, type LoopRunner } from './slicedLoop';
+import type { LoopRunner } from './slicedLoop';
 import { trackBars } from './trackBars';
 import { trackBeats } from './trackBeats';
 import { NO_CHORD_INDEX } from './vocabulary';
@@ -12,12 +12,11 @@ const AUDIBLE_BEAT_PROBABILITY = 0.2;
 /** Audio with chords on a smaller fraction of its beats has no key. */
 const MINIMUM_CHORD_FRACTION = 0.1;
 
-/** Decodes the model's outputs. Throws CancellationError if `signal` aborts meanwhile. */
+/** Decodes the model's outputs. Every long loop goes through `runLoop`. */
 export async function decodeActivations(
   activations: Activations,
-  signal: AbortSignal,
+  runLoop: LoopRunner,
 ): Promise<Analysis> {
-  const runLoop = createSlicedLoopRunner(signal);
   const ranges = await findBeatRanges(activations, runLoop);
   const beatTimes = ranges.map(range => range.startSeconds);
   const positions = await trackBars(activations.downbeat, beatTimes, runLoop);

@@ -2,45 +2,38 @@ import { range } from 'es-toolkit';
 import { CancellationError } from '../../domain/errors';
 import { createSlicedLoopRunner } from './slicedLoop';
 
-let nowMs = 0;
+beforeEach(() => jest.useFakeTimers({ now: 0 }));
+afterEach(() => jest.useRealTimers());
 
-beforeEach(() => {
-  nowMs = 0;
-  jest.spyOn(Date, 'now').mockImplementation(() => nowMs);
-});
-
-afterEach(() => jest.restoreAllMocks());
+/** Runs 100 steps of 1 ms, and appends each step's index to `indices`. */
+function runSteps(yieldThread, indices = []) {
+  return createSlicedLoopRunner(yieldThread)(100, index => {
+    indices.push(index);
+    jest.advanceTimersByTime(1);
+  });
+}
 
 test('every step runs once, in order, across slices', async () => {
   const indices = [];
 
-  await createSlicedLoopRunner(new AbortController().signal)(100, index => {
-    indices.push(index);
-    nowMs++;
-  });
+  await runSteps(async () => {}, indices);
 
   expect(indices).toEqual(range(100));
 });
 
-test('a pending timer fires during a long loop', async () => {
-  const timerResult = new Promise(resolve =>
-    setTimeout(() => resolve(nowMs), 0),
-  );
+test('the loop yields at the first clock read after each 20 ms', async () => {
+  const yieldTimesMs = [];
 
-  await createSlicedLoopRunner(new AbortController().signal)(
-    200,
-    () => nowMs++,
-  );
+  await runSteps(async () => yieldTimesMs.push(Date.now()));
 
-  expect(await timerResult).toBeLessThan(50);
+  expect(yieldTimesMs).toEqual([32, 64, 96]);
 });
 
-test('an aborted loop stops at the end of its slice', async () => {
-  const controller = new AbortController();
+test('an error from yieldThread stops the loop', async () => {
+  const indices = [];
 
-  const loop = createSlicedLoopRunner(controller.signal)(200, () => nowMs++);
-  controller.abort();
+  const loop = runSteps(() => Promise.reject(new CancellationError()), indices);
 
   await expect(loop).rejects.toThrow(CancellationError);
-  expect(nowMs).toBeLessThan(50);
+  expect(indices).toEqual(range(32));
 });
