@@ -4,12 +4,12 @@ import { constants, tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { openRepository } from '../../src/database/repository';
 import { UserError } from '../../src/domain/errors';
-import { importMedia } from '../../src/jobs/importMedia';
+import { importMedia } from '../../src/jobs/import/importMedia';
 import {
   getMixtureUri,
   getProjectDirectoryUri,
   resolveUri,
-} from '../../src/jobs/projectFiles';
+} from '../../src/jobs/storage/projectFiles';
 import { createJobControl } from '../common/jobControl';
 import { openMemoryDatabase } from '../node/database';
 import { terminateWorkers } from '../node/workers';

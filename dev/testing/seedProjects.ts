@@ -7,8 +7,11 @@ import {
   type Track,
   type TrackKind,
 } from '../../src/domain/tracks';
-import { importMedia } from '../../src/jobs/importMedia';
-import { createTrackSetUri, resolveUri } from '../../src/jobs/projectFiles';
+import { importMedia } from '../../src/jobs/import/importMedia';
+import {
+  createTrackSetUri,
+  resolveUri,
+} from '../../src/jobs/storage/projectFiles';
 import { createJobControl } from '../common/jobControl';
 import { writePickedFile } from '../common/pickedFile';
 import { sumSignals } from '../common/signalMath';

@@ -1,8 +1,8 @@
 import { throwIfAborted } from '../domain/errors';
 import { analyzeAudio } from './analyzeAudio';
-import { detectFullDisk } from './freeSpace';
+import { detectFullDisk } from './storage/freeSpace';
 import type { JobContext, JobControl } from './job';
-import { prepareMixture } from './prepareMixture';
+import { prepareMixture } from './import/prepareMixture';
 
 /** Detects a project's beats, chords and key, and replaces the stored ones on success. */
 export async function analyzeChords(

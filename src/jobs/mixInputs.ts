@@ -1,7 +1,7 @@
 import { getEffectiveGain, getVisibleTracks } from '../domain/mix';
 import { TRACK_NAMES, type Track } from '../domain/tracks';
 import { UserError } from '../domain/errors';
-import { getMixtureUri } from './projectFiles';
+import { getMixtureUri } from './storage/projectFiles';
 
 /** One audio file of a mix. */
 export interface MixInput {

@@ -19,7 +19,7 @@ import {
 } from '../../dev/testing/jobs';
 import { convertMsToFrames } from '../audio/pcm';
 import { openWavReader } from '../audio/wav';
-import { resolveUri } from '../jobs/projectFiles';
+import { resolveUri } from '../jobs/storage/projectFiles';
 import { RANGE_SIZE_BYTES } from '../network/httpModelSource';
 import { loadStores } from './stores';
 

@@ -7,7 +7,7 @@ import {
   type UserError,
 } from '../domain/errors';
 import { createId } from '../domain/id';
-import { SEPARATION_FAILED } from '../jobs/separationState';
+import { SEPARATION_FAILED } from '../jobs/separation/separationState';
 
 type JobKind = 'separation' | 'detailSplit' | 'analysis' | 'export';
 

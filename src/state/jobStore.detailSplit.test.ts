@@ -8,7 +8,7 @@ import { measureErrorDb } from '../../dev/testing/audio';
 import { listReferencedFiles, listStoredFiles } from '../../dev/testing/jobs';
 import { getVisibleTracks } from '../domain/mix';
 import { getChildTracks } from '../domain/tracks';
-import { resolveUri } from '../jobs/projectFiles';
+import { resolveUri } from '../jobs/storage/projectFiles';
 import { findJob } from './jobStore';
 import { findModel } from './modelStore';
 import { loadStores } from './stores';

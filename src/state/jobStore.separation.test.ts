@@ -10,7 +10,7 @@ import {
   pauseWrites,
 } from '../../dev/testing/jobs';
 import { BASE_TRACK_KINDS } from '../domain/tracks';
-import { getMixtureUri, resolveUri } from '../jobs/projectFiles';
+import { getMixtureUri, resolveUri } from '../jobs/storage/projectFiles';
 import { findJob, TRACK_LEVEL_COUNT } from './jobStore';
 import { findProject } from './libraryStore';
 import { loadStores } from './stores';

@@ -12,7 +12,7 @@ import {
 } from '../../dev/testing';
 import { listStoredFiles, pauseWrites } from '../../dev/testing/jobs';
 import { UserError } from '../domain/errors';
-import { getMixtureUri, resolveUri } from '../jobs/projectFiles';
+import { getMixtureUri, resolveUri } from '../jobs/storage/projectFiles';
 import { loadStores } from './stores';
 
 let services;

@@ -3,12 +3,15 @@ import { CancellationError, toUserError } from '../domain/errors';
 import type { ExportRequest } from '../domain/exportJob';
 import type { Project } from '../domain/project';
 import type { Track } from '../domain/tracks';
-import { deleteProject } from '../jobs/deleteProject';
-import { exportAudio } from '../jobs/exportAudio';
-import { exportVideo } from '../jobs/exportVideo';
-import { importMedia } from '../jobs/importMedia';
+import { deleteProject } from '../jobs/storage/deleteProject';
+import { exportAudio } from '../jobs/export/exportAudio';
+import { exportVideo } from '../jobs/export/exportVideo';
+import { importMedia } from '../jobs/import/importMedia';
 import type { JobContext, JobControl } from '../jobs/job';
-import { INTERRUPTED_STATE, SEPARATED_STATE } from '../jobs/separationState';
+import {
+  INTERRUPTED_STATE,
+  SEPARATED_STATE,
+} from '../jobs/separation/separationState';
 import type { PickedFile } from '../services/mediaPicker';
 import { deduplicateCall } from './deduplicateCall';
 import { createJobRunner, type Job } from './jobRunner';

@@ -7,9 +7,9 @@ import {
 } from '../domain/tracks';
 import { analyzeChords } from '../jobs/analyzeChords';
 import type { JobContext } from '../jobs/job';
-import { separateTracks } from '../jobs/separateTracks';
-import { runInSeparatingState } from '../jobs/separationState';
-import { splitTrack } from '../jobs/splitTrack';
+import { separateTracks } from '../jobs/separation/separateTracks';
+import { runInSeparatingState } from '../jobs/separation/separationState';
+import { splitTrack } from '../jobs/separation/splitTrack';
 import type { AutosaveState } from './autosaveStore';
 import type { RunnerControl } from './jobRunner';
 import type { LibraryState } from './libraryStore';

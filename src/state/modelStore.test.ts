@@ -5,7 +5,7 @@ import {
   waitUntil,
 } from '../../dev/testing';
 import { OfflineError } from '../domain/offlineError';
-import { resolveUri } from '../jobs/projectFiles';
+import { resolveUri } from '../jobs/storage/projectFiles';
 import { RANGE_SIZE_BYTES } from '../network/httpModelSource';
 import { findModel } from './modelStore';
 import { loadStores } from './stores';

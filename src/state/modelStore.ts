@@ -3,9 +3,9 @@ import { createStore } from 'zustand';
 import type { DetailModel } from '../domain/detailModel';
 import { CancellationError, toUserError, UserError } from '../domain/errors';
 import type { SplittableKind } from '../domain/tracks';
-import { deleteModelFile, refreshManifest } from '../jobs/detailModels';
-import { downloadModel } from '../jobs/downloadModel';
-import { detectFullDisk } from '../jobs/freeSpace';
+import { deleteModelFile, refreshManifest } from '../jobs/models/detailModels';
+import { downloadModel } from '../jobs/models/downloadModel';
+import { detectFullDisk } from '../jobs/storage/freeSpace';
 import type { JobContext } from '../jobs/job';
 
 export interface Download {

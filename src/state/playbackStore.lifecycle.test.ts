@@ -13,9 +13,9 @@ import {
   openSeparatedPlayback,
 } from '../../dev/testing/playback';
 import { BASE_TRACK_KINDS } from '../domain/tracks';
-import { prepareMixture } from '../jobs/prepareMixture';
-import { getMixtureUri, resolveUri } from '../jobs/projectFiles';
-import { separateTracks } from '../jobs/separateTracks';
+import { prepareMixture } from '../jobs/import/prepareMixture';
+import { getMixtureUri, resolveUri } from '../jobs/storage/projectFiles';
+import { separateTracks } from '../jobs/separation/separateTracks';
 
 const readStoredPlayheadMs = async ({ stores, projectId }) =>
   (await stores.context.repository.getProject(projectId)).playheadMs;

@@ -12,7 +12,7 @@ import { findOnsetTimesMs, measureFrequency } from '../../dev/testing/audio';
 import { openSeparatedPlayback } from '../../dev/testing/playback';
 import { convertFramesToMs } from '../audio/pcm';
 import { NO_CHORD } from '../domain/chords';
-import { resolveUri } from '../jobs/projectFiles';
+import { resolveUri } from '../jobs/storage/projectFiles';
 
 /** Solos the bass, and replaces it with a 200 ms note of its frequency at each of `timesMs`. */
 async function soloBassNotes(

@@ -1,5 +1,5 @@
 import { openRepository } from '../database/repository';
-import { recoverStorage } from '../jobs/recoverStorage';
+import { recoverStorage } from '../jobs/storage/recoverStorage';
 import type { Services } from '../services';
 import { createAutosaveStore } from './autosaveStore';
 import { createJobStore } from './jobStore';

@@ -1,5 +1,8 @@
 import { compact } from 'es-toolkit';
-import { getMixtureUri, getPeaksUri } from '../../../src/jobs/projectFiles';
+import {
+  getMixtureUri,
+  getPeaksUri,
+} from '../../../src/jobs/storage/projectFiles';
 import type { JobContext } from '../../../src/jobs/job';
 import { listFiles } from '../inspection';
 

@@ -12,7 +12,10 @@ import type { ExportRequest } from '../../domain/exportJob';
 import { getValidLoopRange } from '../../domain/loops';
 import { formatSize } from '../../format/numbers';
 import { formatTimeRange } from '../../format/time';
-import { estimateExportSize, getExportTiming } from '../../jobs/exportPlan';
+import {
+  estimateExportSize,
+  getExportTiming,
+} from '../../jobs/export/exportPlan';
 import { isJobActive } from '../../state/jobStore';
 import {
   useJobStore,

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { toUserError, type UserError } from '../../domain/errors';
 import type { Project } from '../../domain/project';
-import { discardPath } from '../../jobs/storedFiles';
+import { discardPath } from '../../jobs/storage/storedFiles';
 import type { PickedFile } from '../../services/mediaPicker';
 import { useJobStore, useServices } from '../../state/StoresContext';
 

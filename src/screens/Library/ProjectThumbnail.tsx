@@ -4,7 +4,7 @@ import styled, { ThemeProvider } from 'styled-components/native';
 import { Icon } from '../../components/Icon';
 import type { Project } from '../../domain/project';
 import { BASE_TRACK_KINDS } from '../../domain/tracks';
-import { resolveUri } from '../../jobs/projectFiles';
+import { resolveUri } from '../../jobs/storage/projectFiles';
 import { useServices } from '../../state/StoresContext';
 import { useAsyncValue } from '../../state/useAsyncValue';
 import { DARK_THEME, type ColorName } from '../../theme/themes';

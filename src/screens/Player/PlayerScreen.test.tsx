@@ -7,7 +7,7 @@ import {
 } from '../../../dev/testing/playerScreen';
 import { pressButton } from '../../../dev/testing/screenActions';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { resolveUri } from '../../jobs/projectFiles';
+import { resolveUri } from '../../jobs/storage/projectFiles';
 
 test('a song plays before it is separated', async () => {
   const player = await renderPlayer();

@@ -5,7 +5,7 @@ import {
   getMixtureUri,
   getPeaksUri,
   resolveUri,
-} from '../../jobs/projectFiles';
+} from '../../jobs/storage/projectFiles';
 import { StoresContext } from '../../state/StoresContext';
 import { usePeaks } from './usePeaks';
 

@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { readPeaks } from '../../audio/peaks';
-import { getPeaksUri, resolveUri } from '../../jobs/projectFiles';
+import { getPeaksUri, resolveUri } from '../../jobs/storage/projectFiles';
 import { useServices, useStores } from '../../state/StoresContext';
 import { useAsyncValue } from '../../state/useAsyncValue';
 import { useOpenProject } from '../../state/useOpenProject';

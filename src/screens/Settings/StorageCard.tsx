@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { formatSize } from '../../format/numbers';
-import { measureStorage } from '../../jobs/measureStorage';
+import { measureStorage } from '../../jobs/storage/measureStorage';
 import { useServices } from '../../state/StoresContext';
 import { useAsyncValue } from '../../state/useAsyncValue';
 import { Caption, Card, Fill, NumericText, Row } from '../../theme/primitives';

@@ -4,7 +4,7 @@ import { createBufferedReader } from '../../audio/playback/bufferedReader';
 import { openWavReader, type FrameReader } from '../../audio/wav';
 import type { UserError } from '../../domain/errors';
 import { UnreadableInputError, type MixInput } from '../../jobs/mixInputs';
-import { resolveUri } from '../../jobs/projectFiles';
+import { resolveUri } from '../../jobs/storage/projectFiles';
 import type { FileSystem } from '../../services/fileSystem';
 
 const SILENT_READER: FrameReader = {

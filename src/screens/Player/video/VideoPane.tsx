@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { resolveUri } from '../../../jobs/projectFiles';
+import { resolveUri } from '../../../jobs/storage/projectFiles';
 import { useServices } from '../../../state/StoresContext';
 import { useOpenProject } from '../../../state/useOpenProject';
 import { RADII } from '../../../theme/tokens';

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { Image } from 'react-native';
-import { resolveUri } from '../../../jobs/projectFiles';
+import { resolveUri } from '../../../jobs/storage/projectFiles';
 import { useServices } from '../../../state/StoresContext';
 import { useAsyncValue } from '../../../state/useAsyncValue';
 import { useOpenProject } from '../../../state/useOpenProject';

@@ -4,10 +4,10 @@ import {
   createTestContext,
   listFiles,
   seedImportedProject,
-} from '../../dev/testing';
-import { deleteProject } from './deleteProject';
+} from '../../../dev/testing';
+import { deleteProject } from '../storage/deleteProject';
 import { exportVideo } from './exportVideo';
-import { resolveUri } from './projectFiles';
+import { resolveUri } from '../storage/projectFiles';
 
 let context;
 let services;

@@ -1,6 +1,6 @@
-import { BASE_TRACK_KINDS, type Track } from '../domain/tracks';
-import type { JobContext } from './job';
-import { prepareMixture } from './prepareMixture';
+import { BASE_TRACK_KINDS, type Track } from '../../domain/tracks';
+import type { JobContext } from '../job';
+import { prepareMixture } from '../import/prepareMixture';
 import {
   inheritMix,
   writeTrackSet,

@@ -1,6 +1,6 @@
-import type { MediaInfo } from '../audio/probe/mediaInfo';
-import { throwIfAborted } from '../domain/errors';
-import type { FileSystem } from '../services/fileSystem';
+import type { MediaInfo } from '../../audio/probe/mediaInfo';
+import { throwIfAborted } from '../../domain/errors';
+import type { FileSystem } from '../../services/fileSystem';
 
 const BLOCK_SIZE_BYTES = 500_000;
 

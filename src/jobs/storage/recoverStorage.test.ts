@@ -4,8 +4,11 @@ import {
   listFiles,
   seedImportedProject,
   seedSeparatedProject,
-} from '../../dev/testing';
-import { listReferencedFiles, listStoredFiles } from '../../dev/testing/jobs';
+} from '../../../dev/testing';
+import {
+  listReferencedFiles,
+  listStoredFiles,
+} from '../../../dev/testing/jobs';
 import {
   createTrackSetUri,
   getProjectDirectoryUri,

@@ -1,6 +1,6 @@
-import { CancellationError, UserError } from '../domain/errors';
-import { formatSize } from '../format/numbers';
-import type { FileSystem } from '../services/fileSystem';
+import { CancellationError, UserError } from '../../domain/errors';
+import { formatSize } from '../../format/numbers';
+import type { FileSystem } from '../../services/fileSystem';
 
 const NOT_ENOUGH_STORAGE = 'Not enough storage';
 

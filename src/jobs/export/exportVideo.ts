@@ -1,17 +1,17 @@
-import { throwIfAborted } from '../domain/errors';
-import type { Project } from '../domain/project';
-import type { Services } from '../services';
-import type { FileSystem } from '../services/fileSystem';
+import { throwIfAborted } from '../../domain/errors';
+import type { Project } from '../../domain/project';
+import type { Services } from '../../services';
+import type { FileSystem } from '../../services/fileSystem';
 import { createExportFileName } from './exportFileName';
-import { detectFullDisk, requireFreeSpace } from './freeSpace';
-import type { JobControl } from './job';
+import { detectFullDisk, requireFreeSpace } from '../storage/freeSpace';
+import type { JobControl } from '../job';
 import {
   EXPORTS_URI,
   getProjectExportsUri,
   resolveCacheUri,
   resolveUri,
-} from './projectFiles';
-import { discardPath } from './storedFiles';
+} from '../storage/projectFiles';
+import { discardPath } from '../storage/storedFiles';
 
 const QUICKTIME_SIGNATURE = 'ftypqt  ';
 const SIGNATURE_OFFSET = 4;

@@ -1,24 +1,24 @@
-import { getStretchedFrameCount } from '../audio/export/stretchRange';
-import { getWavFileSize } from '../audio/wav';
+import { getStretchedFrameCount } from '../../audio/export/stretchRange';
+import { getWavFileSize } from '../../audio/wav';
 import type {
   ExportFormat,
   ExportJob,
   ExportRequest,
-} from '../domain/exportJob';
-import { createId } from '../domain/id';
-import type { Services } from '../services';
+} from '../../domain/exportJob';
+import { createId } from '../../domain/id';
+import type { Services } from '../../services';
 import {
   estimateExportSize,
   getExportTiming,
   listExportFiles,
 } from './exportPlan';
-import { detectFullDisk, requireFreeSpace } from './freeSpace';
-import type { JobContext, JobControl } from './job';
+import { detectFullDisk, requireFreeSpace } from '../storage/freeSpace';
+import type { JobContext, JobControl } from '../job';
 import {
   EXPORTS_URI,
   getProjectExportsUri,
   resolveCacheUri,
-} from './projectFiles';
+} from '../storage/projectFiles';
 import {
   requiresRendering,
   writeExportFile,

@@ -1,15 +1,15 @@
-import type { DetailModel } from '../domain/detailModel';
-import { UserError } from '../domain/errors';
+import type { DetailModel } from '../../domain/detailModel';
+import { UserError } from '../../domain/errors';
 import {
   DETAIL_TRACK_KINDS,
   getChildTracks,
   isSplittableKind,
   type Track,
-} from '../domain/tracks';
-import { verifyModelFile } from './detailModels';
-import type { JobContext } from './job';
-import { isWavFileIntact } from './prepareMixture';
-import { resolveUri } from './projectFiles';
+} from '../../domain/tracks';
+import { verifyModelFile } from '../models/detailModels';
+import type { JobContext } from '../job';
+import { isWavFileIntact } from '../import/prepareMixture';
+import { resolveUri } from '../storage/projectFiles';
 import {
   inheritMix,
   writeTrackSet,

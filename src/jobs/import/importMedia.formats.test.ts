@@ -5,14 +5,14 @@ import {
   createVideoFile,
   readWholeFile,
   writePickedFile,
-} from '../../dev/testing';
+} from '../../../dev/testing';
 import {
   createId3Tag,
   createStreamedWav,
   encodeSine,
-} from '../../dev/testing/jobs';
+} from '../../../dev/testing/jobs';
 import { importMedia } from './importMedia';
-import { resolveUri } from './projectFiles';
+import { resolveUri } from '../storage/projectFiles';
 
 const UNTAGGED_MP3 = '-id3v2_version 0 -f mp3';
 

@@ -1,5 +1,5 @@
-import { createId } from '../domain/id';
-import type { FileSystem } from '../services/fileSystem';
+import { createId } from '../../domain/id';
+import type { FileSystem } from '../../services/fileSystem';
 
 /** One directory per project: its source, mixture, peaks and thumbnail. */
 export const PROJECTS_URI = 'projects';

@@ -2,11 +2,11 @@ import {
   createTestServices,
   FAKE_MODEL_SIZE_BYTES,
   seedSeparatedProject,
-} from '../../dev/testing';
-import { SAMPLE_RATE } from '../audio/pcm';
-import { PEAKS_PER_SECOND } from '../audio/peaks';
-import { getWavFileSize } from '../audio/wav';
-import { loadStores } from '../state/stores';
+} from '../../../dev/testing';
+import { SAMPLE_RATE } from '../../audio/pcm';
+import { PEAKS_PER_SECOND } from '../../audio/peaks';
+import { getWavFileSize } from '../../audio/wav';
+import { loadStores } from '../../state/stores';
 import { measureStorage } from './measureStorage';
 
 test('a fresh install uses no storage', async () => {

@@ -1,16 +1,16 @@
 import {
   isIdentityStretch,
   renderMixdown,
-} from '../audio/export/renderMixdown';
-import { createWavWriter, openWavReader, WavFileError } from '../audio/wav';
-import { throwIfAborted } from '../domain/errors';
-import type { ExportRequest } from '../domain/exportJob';
-import type { Services } from '../services';
-import type { FileSystem } from '../services/fileSystem';
+} from '../../audio/export/renderMixdown';
+import { createWavWriter, openWavReader, WavFileError } from '../../audio/wav';
+import { throwIfAborted } from '../../domain/errors';
+import type { ExportRequest } from '../../domain/exportJob';
+import type { Services } from '../../services';
+import type { FileSystem } from '../../services/fileSystem';
 import type { ExportFile, ExportTiming } from './exportPlan';
-import type { JobControl } from './job';
-import { UnreadableInputError, type MixInput } from './mixInputs';
-import { resolveUri } from './projectFiles';
+import type { JobControl } from '../job';
+import { UnreadableInputError, type MixInput } from '../mixInputs';
+import { resolveUri } from '../storage/projectFiles';
 
 /** The rest of an M4A file's progress is its encoding, which reports none. */
 const M4A_RENDERING_FRACTION = 0.85;

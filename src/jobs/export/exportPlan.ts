@@ -1,18 +1,22 @@
-import { getStretchedFrameCount } from '../audio/export/stretchRange';
+import { getStretchedFrameCount } from '../../audio/export/stretchRange';
 import {
   convertRangeToFrames,
   SAMPLE_RATE,
   type FrameRange,
-} from '../audio/pcm';
-import { getWavFileSize } from '../audio/wav';
-import { UserError } from '../domain/errors';
-import type { ExportRequest } from '../domain/exportJob';
-import { getActiveLoop, getLoopRange, type LoopSegment } from '../domain/loops';
-import type { Project } from '../domain/project';
-import { getTrackLabel, type Track } from '../domain/tracks';
-import type { Stretch } from '../services/offlineStretcher';
+} from '../../audio/pcm';
+import { getWavFileSize } from '../../audio/wav';
+import { UserError } from '../../domain/errors';
+import type { ExportRequest } from '../../domain/exportJob';
+import {
+  getActiveLoop,
+  getLoopRange,
+  type LoopSegment,
+} from '../../domain/loops';
+import type { Project } from '../../domain/project';
+import { getTrackLabel, type Track } from '../../domain/tracks';
+import type { Stretch } from '../../services/offlineStretcher';
 import { createExportFileName } from './exportFileName';
-import { getMixInputs, type MixInput } from './mixInputs';
+import { getMixInputs, type MixInput } from '../mixInputs';
 
 /** 256 kbit/s, the highest rate that either platform's encoder uses. */
 const M4A_BYTES_PER_SECOND = 32000;

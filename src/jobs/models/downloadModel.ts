@@ -1,13 +1,17 @@
 import { noop } from 'es-toolkit';
-import type { DetailModel } from '../domain/detailModel';
-import { CancellationError, throwIfAborted, UserError } from '../domain/errors';
-import { createId } from '../domain/id';
-import { OfflineError } from '../domain/offlineError';
+import type { DetailModel } from '../../domain/detailModel';
+import {
+  CancellationError,
+  throwIfAborted,
+  UserError,
+} from '../../domain/errors';
+import { createId } from '../../domain/id';
+import { OfflineError } from '../../domain/offlineError';
 import { hasModelContent, refreshManifest } from './detailModels';
-import { detectFullDisk, requireFreeSpace } from './freeSpace';
-import type { JobContext, JobControl } from './job';
-import { MODELS_URI, resolveUri } from './projectFiles';
-import { discardPath } from './storedFiles';
+import { detectFullDisk, requireFreeSpace } from '../storage/freeSpace';
+import type { JobContext, JobControl } from '../job';
+import { MODELS_URI, resolveUri } from '../storage/projectFiles';
+import { discardPath } from '../storage/storedFiles';
 
 /**
  * Downloads and verifies a model, and marks it `ready`. Cancelling or being offline

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
-import type { Repository } from '../database/repository';
-import { CancellationError, toUserError } from '../domain/errors';
-import type { ProjectChanges } from '../domain/project';
+import type { Repository } from '../../database/repository';
+import { CancellationError, toUserError } from '../../domain/errors';
+import type { ProjectChanges } from '../../domain/project';
 
 export const SEPARATION_FAILED = 'Separation failed';
 

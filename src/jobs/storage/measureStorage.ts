@@ -1,4 +1,4 @@
-import type { FileSystem } from '../services/fileSystem';
+import type { FileSystem } from '../../services/fileSystem';
 import {
   MODELS_URI,
   PROJECTS_URI,

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
-import type { DirectoryEntry, FileSystem } from '../services/fileSystem';
-import type { JobContext } from './job';
+import type { DirectoryEntry, FileSystem } from '../../services/fileSystem';
+import type { JobContext } from '../job';
 import { isTrackSetOfProject, resolveUri, TRACKS_URI } from './projectFiles';
 
 export function getParentUri(uri: string): string {

@@ -1,10 +1,10 @@
 import { omit } from 'es-toolkit';
-import type { DetailModel } from '../domain/detailModel';
-import { UserError } from '../domain/errors';
-import type { FileSystem } from '../services/fileSystem';
-import type { JobContext } from './job';
-import { resolveUri } from './projectFiles';
-import { discardPath } from './storedFiles';
+import type { DetailModel } from '../../domain/detailModel';
+import { UserError } from '../../domain/errors';
+import type { FileSystem } from '../../services/fileSystem';
+import type { JobContext } from '../job';
+import { resolveUri } from '../storage/projectFiles';
+import { discardPath } from '../storage/storedFiles';
 
 /** Fetches the manifest and caches it as rows. A downloaded model keeps its own row. */
 export async function refreshManifest(

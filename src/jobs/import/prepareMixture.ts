@@ -1,12 +1,12 @@
 import { noop } from 'es-toolkit';
-import { probeMedia } from '../audio/probe/probeMedia';
-import { openWavReader, WavFileError } from '../audio/wav';
-import { UserError } from '../domain/errors';
-import type { FileSystem } from '../services/fileSystem';
+import { probeMedia } from '../../audio/probe/probeMedia';
+import { openWavReader, WavFileError } from '../../audio/wav';
+import { UserError } from '../../domain/errors';
+import type { FileSystem } from '../../services/fileSystem';
 import { decodeSource } from './decodeSource';
-import { detectFullDisk } from './freeSpace';
-import type { JobContext } from './job';
-import { getMixtureUri, resolveUri } from './projectFiles';
+import { detectFullDisk } from '../storage/freeSpace';
+import type { JobContext } from '../job';
+import { getMixtureUri, resolveUri } from '../storage/projectFiles';
 
 /** Returns the path of a project's mixture, after decoding the source again if it is lost. */
 export async function prepareMixture(

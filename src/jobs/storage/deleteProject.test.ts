@@ -2,10 +2,10 @@ import {
   createJobControl,
   createTestContext,
   seedImportedProject,
-} from '../../dev/testing';
-import { injectFault, listStoredFiles } from '../../dev/testing/jobs';
+} from '../../../dev/testing';
+import { injectFault, listStoredFiles } from '../../../dev/testing/jobs';
 import { deleteProject } from './deleteProject';
-import { prepareMixture } from './prepareMixture';
+import { prepareMixture } from '../import/prepareMixture';
 
 let context;
 let project;

@@ -1,31 +1,31 @@
-import { probeMedia } from '../audio/probe/probeMedia';
-import { computePreviewLevels } from '../audio/peaks';
-import type { Repository } from '../database/repository';
-import { throwIfAborted } from '../domain/errors';
-import { createId } from '../domain/id';
+import { probeMedia } from '../../audio/probe/probeMedia';
+import { computePreviewLevels } from '../../audio/peaks';
+import type { Repository } from '../../database/repository';
+import { throwIfAborted } from '../../domain/errors';
+import { createId } from '../../domain/id';
 import {
   createProject,
   MAX_DURATION_MS,
   MAX_TITLE_LENGTH,
   type Project,
   type ProjectChanges,
-} from '../domain/project';
-import type { FileSystem } from '../services/fileSystem';
-import type { PickedFile } from '../services/mediaPicker';
+} from '../../domain/project';
+import type { FileSystem } from '../../services/fileSystem';
+import type { PickedFile } from '../../services/mediaPicker';
 import { copySource } from './copySource';
 import {
   decodeSource,
   requireDuration,
   type ImportServices,
 } from './decodeSource';
-import { detectFullDisk, requireFreeSpace } from './freeSpace';
-import type { JobControl } from './job';
+import { detectFullDisk, requireFreeSpace } from '../storage/freeSpace';
+import type { JobControl } from '../job';
 import {
   getProjectDirectoryUri,
   RECORDINGS_URI,
   resolveUri,
-} from './projectFiles';
-import { discardPath } from './storedFiles';
+} from '../storage/projectFiles';
+import { discardPath } from '../storage/storedFiles';
 
 /** Encoders pad the audio, so whatever displays as "20:00" is accepted. */
 const PADDING_TOLERANCE_MS = 1000;

@@ -1,5 +1,5 @@
 import { detectFullDisk, isDiskFull } from './freeSpace';
-import type { JobContext } from './job';
+import type { JobContext } from '../job';
 import {
   getMixtureUri,
   getProjectDirectoryUri,

@@ -3,13 +3,13 @@ import {
   separateAudio,
   type SeparationControl,
   type SeparationRequest,
-} from '../audio/separation/separateAudio';
-import { throwIfAborted } from '../domain/errors';
-import { createTrack, type Track } from '../domain/tracks';
-import { detectFullDisk, requireFreeSpace } from './freeSpace';
-import type { JobContext } from './job';
-import { createTrackSetUri, resolveUri } from './projectFiles';
-import { discardUnusedTrackSets } from './storedFiles';
+} from '../../audio/separation/separateAudio';
+import { throwIfAborted } from '../../domain/errors';
+import { createTrack, type Track } from '../../domain/tracks';
+import { detectFullDisk, requireFreeSpace } from '../storage/freeSpace';
+import type { JobContext } from '../job';
+import { createTrackSetUri, resolveUri } from '../storage/projectFiles';
+import { discardUnusedTrackSets } from '../storage/storedFiles';
 
 export interface TrackSetControl extends SeparationControl {
   /** Stores pending mix edits, which the new tracks inherit. */

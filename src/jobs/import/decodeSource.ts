@@ -1,25 +1,29 @@
-import { createAudioConverter } from '../audio/import/convertAudio';
-import type { MediaInfo } from '../audio/probe/mediaInfo';
-import { UnreadableFileError } from '../audio/probe/unreadableFileError';
-import { getMemoryBudgetBytes } from '../audio/memoryBudget';
+import { createAudioConverter } from '../../audio/import/convertAudio';
+import type { MediaInfo } from '../../audio/probe/mediaInfo';
+import { UnreadableFileError } from '../../audio/probe/unreadableFileError';
+import { getMemoryBudgetBytes } from '../../audio/memoryBudget';
 import {
   convertFramesToMs,
   convertMsToFrames,
   SAMPLE_RATE,
-} from '../audio/pcm';
-import { createPeakMeter } from '../audio/peaks';
+} from '../../audio/pcm';
+import { createPeakMeter } from '../../audio/peaks';
 import {
   MAX_POOL_MEMORY_BYTES,
   releaseIdleInterpreters,
-} from '../audio/separation/interpreterPool';
-import { createWavWriter, getWavFileSize } from '../audio/wav';
-import { throwIfAborted, UserError } from '../domain/errors';
-import { formatTime } from '../format/time';
-import type { Services } from '../services';
-import type { DecodedAudio } from '../services/audioDecoder';
-import { requireFreeSpace } from './freeSpace';
-import type { JobControl } from './job';
-import { getMixtureUri, getPeaksUri, resolveUri } from './projectFiles';
+} from '../../audio/separation/interpreterPool';
+import { createWavWriter, getWavFileSize } from '../../audio/wav';
+import { throwIfAborted, UserError } from '../../domain/errors';
+import { formatTime } from '../../format/time';
+import type { Services } from '../../services';
+import type { DecodedAudio } from '../../services/audioDecoder';
+import { requireFreeSpace } from '../storage/freeSpace';
+import type { JobControl } from '../job';
+import {
+  getMixtureUri,
+  getPeaksUri,
+  resolveUri,
+} from '../storage/projectFiles';
 
 /** The phone's decoder holds two float32 copies of the whole file. */
 const DECODER_BYTES_PER_SAMPLE = 2 * Float32Array.BYTES_PER_ELEMENT;

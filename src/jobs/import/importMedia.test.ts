@@ -6,19 +6,19 @@ import {
   measureToneLevel,
   readWavChannel,
   writePickedFile,
-} from '../../dev/testing';
-import { createMp4File, listStoredFiles } from '../../dev/testing/jobs';
-import { SAMPLE_RATE } from '../audio/pcm';
-import { PEAKS_PER_SECOND, readPeaks } from '../audio/peaks';
-import { CancellationError } from '../domain/errors';
-import { MAX_DURATION_MS } from '../domain/project';
+} from '../../../dev/testing';
+import { createMp4File, listStoredFiles } from '../../../dev/testing/jobs';
+import { SAMPLE_RATE } from '../../audio/pcm';
+import { PEAKS_PER_SECOND, readPeaks } from '../../audio/peaks';
+import { CancellationError } from '../../domain/errors';
+import { MAX_DURATION_MS } from '../../domain/project';
 import { importMedia } from './importMedia';
 import {
   getMixtureUri,
   getPeaksUri,
   RECORDINGS_URI,
   resolveUri,
-} from './projectFiles';
+} from '../storage/projectFiles';
 
 let context;
 let services;

@@ -9,12 +9,12 @@ import {
   readWavChannel,
   sumSignals,
   writePickedFile,
-} from '../../dev/testing';
-import { measureErrorDb, measureMaxStep } from '../../dev/testing/audio';
-import { convertFramesToMs } from '../audio/pcm';
-import { OVERLAP_FRAME_COUNT } from '../audio/separation/trackWriter';
-import { importMedia } from './importMedia';
-import { resolveUri } from './projectFiles';
+} from '../../../dev/testing';
+import { measureErrorDb, measureMaxStep } from '../../../dev/testing/audio';
+import { convertFramesToMs } from '../../audio/pcm';
+import { OVERLAP_FRAME_COUNT } from '../../audio/separation/trackWriter';
+import { importMedia } from '../import/importMedia';
+import { resolveUri } from '../storage/projectFiles';
 import { separateTracks } from './separateTracks';
 
 // These tests run the bundled model.

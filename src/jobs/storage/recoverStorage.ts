@@ -1,7 +1,7 @@
-import { getPickedFileDirectory } from '../services/mediaPicker';
-import { getDownloadDirectory } from '../services/modelSource';
-import { deleteModelFile, hasModelSize } from './detailModels';
-import type { JobContext } from './job';
+import { getPickedFileDirectory } from '../../services/mediaPicker';
+import { getDownloadDirectory } from '../../services/modelSource';
+import { deleteModelFile, hasModelSize } from '../models/detailModels';
+import type { JobContext } from '../job';
 import {
   EXPORTS_URI,
   getProjectDirectoryUri,
@@ -11,7 +11,7 @@ import {
   resolveUri,
   TRACKS_URI,
 } from './projectFiles';
-import { resetInterruptedSeparations } from './separationState';
+import { resetInterruptedSeparations } from '../separation/separationState';
 import { discardEntries, getParentUri } from './storedFiles';
 
 /**

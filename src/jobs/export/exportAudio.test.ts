@@ -11,15 +11,15 @@ import {
   seedImportedProject,
   seedSeparatedProject,
   TRACK_FREQUENCIES,
-} from '../../dev/testing';
-import { measureFrequency } from '../../dev/testing/audio';
-import { convertMsToFrames } from '../audio/pcm';
-import { CancellationError } from '../domain/errors';
-import { BASE_TRACK_KINDS } from '../domain/tracks';
-import { deleteProject } from './deleteProject';
+} from '../../../dev/testing';
+import { measureFrequency } from '../../../dev/testing/audio';
+import { convertMsToFrames } from '../../audio/pcm';
+import { CancellationError } from '../../domain/errors';
+import { BASE_TRACK_KINDS } from '../../domain/tracks';
+import { deleteProject } from '../storage/deleteProject';
 import { exportAudio } from './exportAudio';
 import { estimateExportSize } from './exportPlan';
-import { resolveUri } from './projectFiles';
+import { resolveUri } from '../storage/projectFiles';
 
 let services;
 let repository;
