@@ -31,8 +31,10 @@ export function Timeline({ peaks }: { peaks: Uint8Array }) {
     onZoom: zoomAtAnchor,
   });
   const isShort = useIsShort();
-  const hasTracks = useProjectStore(state => state.tracks.length > 0);
-  const height = isShort || hasTracks ? WAVEFORM_HEIGHT : TALL_WAVEFORM_HEIGHT;
+  const hasResults = useProjectStore(
+    state => state.tracks.length > 0 || state.chordEvents.length > 0,
+  );
+  const height = isShort || hasResults ? WAVEFORM_HEIGHT : TALL_WAVEFORM_HEIGHT;
   const storedRange = useLoopState(getLoopRange);
   const displayedRange = preview?.range ?? storedRange;
 
