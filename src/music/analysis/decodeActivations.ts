@@ -46,7 +46,10 @@ async function findBeatRanges(
   { beat, chord }: Activations,
   runLoop: LoopRunner,
 ) {
-  const times = chord.frameCount > 0 ? await trackBeats(beat, runLoop) : [];
+  const lastChordSeconds = (chord.frameCount - 1) / chord.frameRate;
+  const times = (await trackBeats(beat, runLoop)).filter(
+    time => time < lastChordSeconds,
+  );
   const ranges = times.map((startSeconds, index) => ({
     startSeconds,
     endSeconds: times[index + 1] ?? beat.frameCount / beat.frameRate,

@@ -9,11 +9,13 @@ import {
 } from './activations';
 import type { LoopRunner } from './slicedLoop';
 import { traceBestPath } from './traceBestPath';
-import { NO_BASS_INDEX } from './vocabulary';
+import { NO_BASS_INDEX, NO_CHORD_INDEX } from './vocabulary';
 
 const PROBABILITY_FLOOR = 0.01;
 /** The cost of a change of chord or bass on each beat of the bar. */
 const CHANGE_COSTS = [0.3, 1.2, 0.8, 1.2];
+/** Scales the probability of no chord, because a chart holds its chord through rests. */
+const NO_CHORD_WEIGHT = 0.1;
 /** A slash bass must be this many times more probable than the chord's root. */
 const ROOT_POSITION_ODDS = 3;
 
@@ -40,7 +42,11 @@ export async function decodeChords(
     spans,
     chord.classCount,
     runLoop,
-    index => averageSpan(chord, index),
+    index => {
+      const weights = averageSpan(chord, index);
+      weights[NO_CHORD_INDEX] *= NO_CHORD_WEIGHT;
+      return weights;
+    },
   );
   const bassPath = await smoothClasses(
     spans,

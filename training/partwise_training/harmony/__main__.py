@@ -32,12 +32,19 @@ def render_corpus(
 
 
 @app.command("label")
-def label_corpus(examples_directory: Path, recordings: list[Path]) -> None:
-    """Turn real recordings into model-labelled examples."""
+def label_corpus(
+    examples_directory: Path,
+    recordings: list[Path],
+    content: Literal["popular", "classical", "drums"] = "popular",
+) -> None:
+    """Turn real recordings into model-labelled examples.
+
+    The chord labeller knows only popular music, so classical chords are left unlabelled.
+    """
     from partwise_training.harmony.labelling import Labeller
     from partwise_training.harmony.preparation import label_recordings
 
-    label_recordings(recordings, Labeller().label_excerpt, examples_directory)
+    label_recordings(recordings, Labeller(content).label_excerpt, examples_directory)
 
 
 @app.command("train")
@@ -61,7 +68,7 @@ def train_model(
         raise typer.BadParameter(f"examples_directory {examples_directory} has no examples")
     network = load_network(initial_checkpoint) if initial_checkpoint else HarmonyNetwork()
     torch.backends.cudnn.benchmark = True
-    network.to(device, memory_format=torch.channels_last)
+    torch.nn.utils.convert_conv2d_weight_memory_format(network.to(device), torch.channels_last)
     train_network(network, Dataset(paths, torch.device(device)), checkpoint, seconds, batch_size)
 
 

@@ -18,9 +18,9 @@ from partwise_training.harmony.spectrograms import (
 )
 from partwise_training.harmony.vocabulary import NO_BASS, NO_CHORD
 
-SOURCE_WEIGHTS = {"recordings": 0.6, "charts": 0.2, "scores": 0.2}
+SOURCE_WEIGHTS = {"recordings": 0.53, "charts": 0.17, "scores": 0.3}
 HELD_OUT_PERCENT = 7
-CROP_SECONDS = 24
+CROP_SECONDS = 16
 LOG_SPEED_DEVIATION = 0.14
 BEAT_TARGET_DEVIATION_SECONDS = 0.022
 

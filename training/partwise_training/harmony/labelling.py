@@ -24,6 +24,7 @@ CHORD_SAMPLE_RATE, CHORD_HOP_LENGTH = 22_050, 512
 TRIAD_QUALITIES = ("maj", "min", "sus4", "sus2", "dim", "aug")
 SEVENTH_QUALITIES = {("maj", 1): "maj7", ("maj", 2): "7", ("min", 2): "min7"}
 PITCH_CLASS_OF_A = 9
+FIXED_CLASSES_BY_CONTENT = {"classical": (UNLABELLED, UNLABELLED), "drums": (NO_CHORD, NO_BASS)}
 
 
 def _encode_structured_chord(triad: int, seventh: int) -> int:
@@ -34,7 +35,8 @@ def _encode_structured_chord(triad: int, seventh: int) -> int:
 
 
 class Labeller:
-    def __init__(self) -> None:
+    def __init__(self, content: str) -> None:
+        self._content = content
         onnxruntime.set_default_logger_severity(3)
         self._recurrent_network = RNNDownBeatProcessor()
         self._convolutional_network = TCNBeatProcessor(nn_files=BEATS_TCN[:2])
@@ -71,6 +73,9 @@ class Labeller:
         return times, positions.astype(np.int64), agreement
 
     def _label_chords(self, mono: Samples) -> tuple[NDArray[np.int64], NDArray[np.int64]]:
+        if self._content in FIXED_CLASSES_BY_CONTENT:
+            chord, bass = FIXED_CLASSES_BY_CONTENT[self._content]
+            return np.array([chord]), np.array([bass])
         spectrogram = librosa.hybrid_cqt(
             librosa.resample(mono, orig_sr=SAMPLE_RATE, target_sr=CHORD_SAMPLE_RATE),
             hop_length=CHORD_HOP_LENGTH,

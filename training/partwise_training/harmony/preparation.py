@@ -1,6 +1,6 @@
 """Writes training examples from rendered charts, rendered scores and real recordings."""
 
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Iterator
 from pathlib import Path
 
 import numpy as np
@@ -18,10 +18,10 @@ SINGING_PROBABILITY = 0.3
 
 
 def render_examples(
-    styles: Sequence[Style],
-    score_paths: Sequence[Path],
-    soundfont_paths: Sequence[Path],
-    singing_paths: Sequence[Path],
+    styles: list[Style],
+    score_paths: list[Path],
+    soundfont_paths: list[Path],
+    singing_paths: list[Path],
     example_count: int,
     output_directory: Path,
 ) -> None:
@@ -52,7 +52,7 @@ def iterate_excerpts(samples: Samples) -> Iterator[Samples]:
 
 
 def label_recordings(
-    paths: Sequence[Path], label_excerpt: Callable[[Samples], Labels], output_directory: Path
+    paths: list[Path], label_excerpt: Callable[[Samples], Labels], output_directory: Path
 ) -> None:
     for path in paths:
         for index, excerpt in enumerate(iterate_excerpts(read_audio(path))):

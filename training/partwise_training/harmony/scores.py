@@ -134,7 +134,7 @@ def arrange_score(harmonies_path: Path, random: np.random.Generator) -> Arrangem
         if start < beat_count:
             segments = [*(segments if start > 0 else []), parse_harmony(row, start)]
 
-    notes = []
+    notes: list[Note] = []
     loudness = random.uniform(45, 85)
     for row, start in zip(rows, (onsets - origin) / beat_length, strict=True):
         if not 0 <= start < beat_count:
