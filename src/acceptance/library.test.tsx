@@ -1,4 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import {
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import {
   createSineWav,
   createTestContext,
@@ -67,7 +72,8 @@ test('delete project: the row disappears and its storage is freed', async () => 
 
   // Jest has no layout for the swipe to measure. The browser flows perform it.
   await performAccessibilityAction(/^Test Song,/, 'delete');
-  await pressButton('Delete');
+  const dialog = within(screen.getByLabelText('Delete “Test Song”?'));
+  await userEvent.press(dialog.getByRole('button', { name: 'Delete' }));
 
   await waitFor(() => expect(screen.queryByText('Test Song')).toBeNull());
   expect(await readStorageUsed()).toBe('0 B');
