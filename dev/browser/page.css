@@ -38,6 +38,11 @@ body {
   display: flex;
 }
 
+/* A phone marks the focused field with its caret alone. */
+#root input {
+  outline: none;
+}
+
 #root video {
   position: absolute;
   width: 100%;
