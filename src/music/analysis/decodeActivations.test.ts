@@ -8,6 +8,7 @@ import {
 import { CHORD_QUALITIES } from '../../domain/chords';
 import { decodeActivations } from './decodeActivations';
 import { createSlicedLoopRunner } from './slicedLoop';
+import { NO_CHORD_INDEX } from './vocabulary';
 
 function decodeAll(activations) {
   return decodeActivations(
@@ -176,6 +177,34 @@ describe('chords', () => {
 
     expect((await decodeAll(activations)).beats[0].root).toBe(root);
   });
+
+  test.each([
+    {
+      context: 'chords',
+      chordRange: [0, 12],
+      noChordProbability: 0.8,
+      expected: 'C',
+    },
+    {
+      context: 'drums',
+      chordRange: [4, 6],
+      noChordProbability: 0.3,
+      expected: 'N',
+    },
+  ])(
+    'a doubtful bar among $context gets $expected',
+    async ({ chordRange, noChordProbability, expected }) => {
+      const activations = createSteadyActivations(24);
+      setChord(activations, chordRange, 'C', 'maj');
+      const { values, frameRate, classCount } = activations.chord;
+      for (const frame of range(4 * frameRate, 6 * frameRate)) {
+        values[frame * classCount] = 1 - noChordProbability;
+        values[frame * classCount + NO_CHORD_INDEX] = noChordProbability;
+      }
+
+      expect((await decodeAll(activations)).beats[9].root).toBe(expected);
+    },
+  );
 
   test('beats without pitched sound have no chord and no key', async () => {
     const { key, beats } = await decodeAll(createSteadyActivations(8));

@@ -9,6 +9,7 @@ import { trackBeats } from './trackBeats';
 import { NO_CHORD_INDEX } from './vocabulary';
 
 const AUDIBLE_BEAT_PROBABILITY = 0.2;
+const SILENT_NO_CHORD_PROBABILITY = 0.5;
 /** Audio with chords on a smaller fraction of its beats has no key. */
 const MINIMUM_CHORD_FRACTION = 0.1;
 
@@ -62,7 +63,8 @@ async function findBeatRanges(
       beat.values[Math.round(startSeconds * beat.frameRate)];
     isAudible.push(
       beatProbability >= AUDIBLE_BEAT_PROBABILITY ||
-        averageFrames(chord, startSeconds, endSeconds)[NO_CHORD_INDEX] < 0.5,
+        averageFrames(chord, startSeconds, endSeconds)[NO_CHORD_INDEX] <
+          SILENT_NO_CHORD_PROBABILITY,
     );
   });
   return ranges.slice(isAudible.indexOf(true), isAudible.lastIndexOf(true) + 1);

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { CHORD_QUALITIES } from '../../domain/chords';
 import { PITCH_CLASS_COUNT } from '../keys';
 import type { UnspelledChord } from '../spelling';
@@ -13,11 +14,12 @@ import { NO_BASS_INDEX, NO_CHORD_INDEX } from './vocabulary';
 
 const PROBABILITY_FLOOR = 0.01;
 /** The cost of a change of chord or bass on each beat of the bar. */
-const CHANGE_COSTS = [0.3, 1.2, 0.8, 1.2];
-/** Scales the probability of no chord, because a chart holds its chord through rests. */
-const NO_CHORD_WEIGHT = 0.1;
+const CHANGE_COSTS = [0.1, 0.7, 0.4, 0.7];
+const CONTEXT_SECONDS = 6;
+const MINIMUM_NO_CHORD_ODDS = 0.05;
+const MAXIMUM_NO_CHORD_ODDS = 3;
 /** A slash bass must be this many times more probable than the chord's root. */
-const ROOT_POSITION_ODDS = 3;
+const ROOT_POSITION_ODDS = 2;
 
 export interface BeatSpan {
   startSeconds: number;
@@ -44,7 +46,10 @@ export async function decodeChords(
     runLoop,
     index => {
       const weights = averageSpan(chord, index);
-      weights[NO_CHORD_INDEX] *= NO_CHORD_WEIGHT;
+      weights[NO_CHORD_INDEX] *= computeNoChordOdds(
+        chord,
+        spans[index].startSeconds,
+      );
       return weights;
     },
   );
@@ -65,6 +70,30 @@ export async function decodeChords(
       bassPitchClass: bassPitchClass === rootPitchClass ? null : bassPitchClass,
     };
   });
+}
+
+/**
+ * Returns the odds of no chord within CONTEXT_SECONDS of `timeSeconds`. As a prior, they
+ * hold a chord through a rest, and keep a ringing drum from becoming a chord.
+ */
+function computeNoChordOdds(
+  { values, frameRate, frameCount, classCount }: Activation,
+  timeSeconds: number,
+): number {
+  const startFrame = Math.max(
+    Math.round((timeSeconds - CONTEXT_SECONDS) * frameRate),
+    0,
+  );
+  const endFrame = Math.min(
+    Math.round((timeSeconds + CONTEXT_SECONDS) * frameRate),
+    frameCount,
+  );
+  let noChordSum = 0;
+  for (let frame = startFrame; frame < endFrame; frame++) {
+    noChordSum += values[frame * classCount + NO_CHORD_INDEX];
+  }
+  const odds = noChordSum / (endFrame - startFrame - noChordSum);
+  return clamp(odds, MINIMUM_NO_CHORD_ODDS, MAXIMUM_NO_CHORD_ODDS);
 }
 
 /** Reindexes bass probabilities by semitones above the chord's root, favouring the root. */

@@ -9,15 +9,15 @@ const INTERVAL_COUNT = MAXIMUM_INTERVAL - MINIMUM_INTERVAL + 1;
 /** A beat is judged against the mean activation within this many frames. */
 const CONTEXT_RADIUS = 50;
 /** A beat pays off above this multiple of that mean. A larger value favours slower tempi. */
-const BEAT_CONTRAST = 1;
+const BEAT_CONTRAST = 2;
 const PROBABILITY_FLOOR = 0.02;
 /** The cost per frame of each interval, which breaks ties in favour of 110 beats per minute. */
-const TEMPO_PRIOR_WEIGHT = 0.005;
+const TEMPO_PRIOR_WEIGHT = 0.002;
 const PREFERRED_INTERVAL = 27;
 /** A steady tempo alternates between two adjacent intervals, so that change is cheap. */
 const ROUNDING_COST = 0.4;
 /** The cost of any further change, per unit of log tempo ratio. */
-const TEMPO_CHANGE_COST = 30;
+const TEMPO_CHANGE_COST = 40;
 
 const INTERVAL_COSTS = Float64Array.from(
   { length: INTERVAL_COUNT },
