@@ -67,6 +67,7 @@ export function createJobRunner(
     signal: AbortSignal,
     earlierJobs: readonly Job[],
   ): RunnerControl {
+    let publishedPercent = 0;
     let startedAt = Date.now();
     const aborted = new Promise(resolve =>
       signal.addEventListener('abort', resolve),
@@ -74,12 +75,18 @@ export function createJobRunner(
 
     return {
       signal,
-      onProgress: (progress, trackLevels = {}) =>
-        updateJob(jobId, {
-          progress,
-          trackLevels,
-          remainingMs: estimateRemainingMs(Date.now() - startedAt, progress),
-        }),
+      onProgress(progress, trackLevels = {}) {
+        // An export reports thousands of blocks, and each update renders the screen.
+        const percent = Math.round(progress * 100);
+        if (percent !== publishedPercent) {
+          publishedPercent = percent;
+          updateJob(jobId, {
+            progress,
+            trackLevels,
+            remainingMs: estimateRemainingMs(Date.now() - startedAt, progress),
+          });
+        }
+      },
       async waitForQueue() {
         await Promise.race([waitForJobs(earlierJobs), aborted]);
         throwIfAborted(signal);
