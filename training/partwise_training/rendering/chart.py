@@ -9,7 +9,8 @@ from numpy.random import Generator
 
 from partwise_training.rendering.distributions import choose_item
 
-STEPS_PER_BAR = 16
+STEPS_PER_BEAT = BEATS_PER_BAR = 4
+STEPS_PER_BAR = STEPS_PER_BEAT * BEATS_PER_BAR
 MAJOR_SCALE = (0, 2, 4, 5, 7, 9, 11)
 PENTATONIC_SCALE = (0, 2, 4, 7, 9)
 DEGREE_PROBABILITIES = (0.24, 0.12, 0.08, 0.2, 0.18, 0.18)
@@ -68,16 +69,16 @@ class Chart:
 
     @property
     def step_seconds(self) -> float:
-        return 15 / self.tempo
+        return 60 / self.tempo / STEPS_PER_BEAT
 
     @property
     def step_count(self) -> int:
         return ceil(self.seconds / self.step_seconds)
 
     def get_time(self, step: float) -> float:
-        beat, position = divmod(step, 4)
+        beat, position = divmod(step, STEPS_PER_BEAT)
         swung_position = np.interp(position, (0, 2, 4), (0, 2 + self.swing, 4))
-        return float(beat * 4 + swung_position) * self.step_seconds
+        return float(beat * STEPS_PER_BEAT + swung_position) * self.step_seconds
 
     def get_chord(self, step: float) -> Chord:
         return self.chords[int(step // self.steps_per_chord) % len(self.chords)]

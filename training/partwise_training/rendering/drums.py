@@ -9,8 +9,11 @@ from numpy.random import Generator
 
 from partwise_training.audio import Samples
 from partwise_training.rendering import effects
-from partwise_training.rendering.chart import Chart, Note
+from partwise_training.rendering.chart import BEATS_PER_BAR, Chart, Note
 from partwise_training.rendering.sampler import Envelope, SampleBank, play_notes
+
+MAXIMUM_VELOCITY = 127
+VELOCITY_EXPONENT = 1.3
 
 
 @dataclass(frozen=True)
@@ -53,8 +56,10 @@ def read_groove(path: Path, seconds: float) -> Groove:
         if message.type == "set_tempo":
             tempo = mido.tempo2bpm(message.tempo)
         elif message.type == "note_on" and message.velocity:
-            hits.append((time, message.note, (message.velocity / 127) ** 1.3))
-    bar_seconds = 240 / tempo
+            hits.append(
+                (time, message.note, (message.velocity / MAXIMUM_VELOCITY) ** VELOCITY_EXPONENT)
+            )
+    bar_seconds = BEATS_PER_BAR * 60 / tempo
     loop_seconds = max(1, round(time / bar_seconds)) * bar_seconds
     looped_hits = [
         Note(float(offset + start), 0, pitch, velocity)

@@ -13,13 +13,15 @@ from partwise_training.rendering.distributions import (
 )
 from partwise_training.rendering.vocals import sing_harmony
 
+FORMANT_RATIO_PER_SEMITONE = 1.0155
 HARMONY_SCALE_STEPS = ((2,), (2,), (-2,), (-3,), (2, 2), (2, 4), (2, -3), (-2, 2), (2, 4, -3, 7))
 
 
 def render_lead_vocal(rng: Generator, song: Arrangement) -> Samples:
     audio, semitones = song.take.samples, song.vocal_semitones
     if semitones:
-        audio = song.take.sing_contour(song.take.contour + semitones, 2 ** (semitones / 45))
+        formant_ratio = FORMANT_RATIO_PER_SEMITONE**semitones
+        audio = song.take.sing_contour(song.take.contour + semitones, formant_ratio)
     if rng.random() < 0.2:
         audio = effects.saturate_audio(rng, audio, rng.uniform(8, 22))
     return _brighten_vocal(rng, audio)

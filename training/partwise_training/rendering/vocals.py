@@ -15,6 +15,9 @@ from partwise_training.rendering.sampler import interpolate_samples
 CONTOUR_RATE = 100
 PITCH_RANGE_HZ = (75, 900)
 UNVOICED_PITCH = 55.0
+# Filter lengths in contour frames.
+VIBRATO_PERIOD, SHORTEST_NOTE, NOTE_TRANSITION = 19, 15, 7
+FORMANT_RATIO_PER_SCALE_STEP = 1.012
 
 Contour = NDArray[np.float64]
 """MIDI pitches at `CONTOUR_RATE`, interpolated through unvoiced frames."""
@@ -66,14 +69,15 @@ def estimate_key(contour: Contour) -> float:
 def harmonize_contour(contour: Contour, chart: Chart, scale_steps: int) -> Contour:
     """Return the notes of the chart's scale that lie `scale_steps` from the sung notes."""
     scale = np.asarray(chart.list_scale(0, 127), dtype=np.float64)
-    indices = np.abs(median_filter(contour, 19)[:, None] - scale).argmin(axis=1)
-    return np.asarray(uniform_filter1d(scale[median_filter(indices, 15) + scale_steps], 7))
+    indices = np.abs(median_filter(contour, VIBRATO_PERIOD)[:, None] - scale).argmin(axis=1)
+    notes = scale[median_filter(indices, SHORTEST_NOTE) + scale_steps]
+    return np.asarray(uniform_filter1d(notes, NOTE_TRANSITION))
 
 
 def sing_harmony(rng: Generator, chart: Chart, take: VocalTake, scale_steps: int) -> Samples:
     """Return a second singer with independent intonation, vibrato, timing and dynamics."""
     length, frame_count = len(take.contour), len(take.samples)
-    ornaments = np.clip(take.contour - median_filter(take.contour, 19), -2, 2)
+    ornaments = np.clip(take.contour - median_filter(take.contour, VIBRATO_PERIOD), -2, 2)
     vibrato = np.sin(2 * np.pi * rng.uniform(4.5, 6.5) * np.arange(length) / CONTOUR_RATE)
     contour = (
         harmonize_contour(take.contour, chart, scale_steps)
@@ -81,7 +85,8 @@ def sing_harmony(rng: Generator, chart: Chart, take: VocalTake, scale_steps: int
         + rng.uniform(0, 0.3) * vibrato * draw_smooth_noise(rng, length, 60)
         + 0.2 * draw_smooth_noise(rng, length, 14)
     )
-    voice = take.sing_contour(contour, rng.uniform(0.92, 1.08) * 1.012**scale_steps)
+    formant_ratio = rng.uniform(0.92, 1.08) * FORMANT_RATIO_PER_SCALE_STEP**scale_steps
+    voice = take.sing_contour(contour, formant_ratio)
     delays = rng.normal(0, 0.02) + 0.012 * draw_smooth_noise(rng, frame_count, 1.5 * SAMPLE_RATE)
     voice = interpolate_samples(voice, np.arange(frame_count) - delays * SAMPLE_RATE)
     voice *= 1 + 0.35 * draw_smooth_noise(rng, frame_count, 0.3 * SAMPLE_RATE)
