@@ -206,6 +206,17 @@ describe('chords', () => {
     },
   );
 
+  test('a silent beat holds the previous chord, and a longer silence has none', async () => {
+    const activations = createSteadyActivations(8);
+    setChord(activations, [0, 1], 'C', 'maj');
+    setChord(activations, [1.5, 2.5], 'G', 'maj');
+    setChord(activations, [3.5, 4], 'F', 'maj');
+
+    const { beats } = await decodeAll(activations);
+
+    expect(beats.map(beat => beat.root).join('')).toBe('CCCGGNNF');
+  });
+
   test('beats without pitched sound have no chord and no key', async () => {
     const { key, beats } = await decodeAll(createSteadyActivations(8));
 

@@ -40,7 +40,7 @@ export async function decodeChords(
       spans[index].endSeconds,
     );
 
-  const chordPath = await smoothClasses(
+  const smoothedPath = await smoothClasses(
     spans,
     chord.classCount,
     runLoop,
@@ -53,6 +53,7 @@ export async function decodeChords(
       return weights;
     },
   );
+  const chordPath = fillOneBeatRests(smoothedPath);
   const bassPath = await smoothClasses(
     spans,
     PITCH_CLASS_COUNT,
@@ -94,6 +95,17 @@ function computeNoChordOdds(
   }
   const odds = noChordSum / (endFrame - startFrame - noChordSum);
   return clamp(odds, MINIMUM_NO_CHORD_ODDS, MAXIMUM_NO_CHORD_ODDS);
+}
+
+/** Holds the previous chord over a single beat of no chord between two chords. */
+function fillOneBeatRests(path: readonly number[]): number[] {
+  const hasChord = (index: number) =>
+    (path[index] ?? NO_CHORD_INDEX) !== NO_CHORD_INDEX;
+  return path.map((chordIndex, index) =>
+    !hasChord(index) && hasChord(index - 1) && hasChord(index + 1)
+      ? path[index - 1]
+      : chordIndex,
+  );
 }
 
 /** Reindexes bass probabilities by semitones above the chord's root, favouring the root. */
