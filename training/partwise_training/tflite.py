@@ -101,10 +101,6 @@ class TfliteModel:
     def __init__(self, path: Path) -> None:
         self._interpreter = Interpreter(model_path=str(path), num_threads=1)
         self._interpreter.allocate_tensors()
-        self.input_shapes: dict[str, tuple[int, ...]] = {
-            detail["name"]: tuple(detail["shape"].tolist())
-            for detail in self._interpreter.get_input_details()
-        }
 
     def run(self, inputs: Mapping[str, NDArray[Any]]) -> dict[str, NDArray[Any]]:
         for detail in self._interpreter.get_input_details():

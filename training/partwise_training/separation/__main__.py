@@ -15,13 +15,17 @@ from partwise_training.separation.backends import Backend, separate_with_app, se
 from partwise_training.separation.base_task import BASE_TASK
 from partwise_training.separation.batches import BatchOptions
 from partwise_training.separation.corpus import load_corpus
-from partwise_training.separation.detail_tasks import DETAIL_TASKS
+from partwise_training.separation.detail_tasks import DETAIL_TASKS, DetailTaskName
+from partwise_training.separation.detail_training import DetailTrainer
 from partwise_training.separation.evaluate import CONDITIONS, read_songs, score_songs
+from partwise_training.separation.evaluate_details import pair_stems, read_recordings, score_clips
 from partwise_training.separation.prepare import prepare_corpus
-from partwise_training.separation.separator import load_separator
-from partwise_training.separation.train import Trainer, create_separator
+from partwise_training.separation.separator import Separator, load_separator
+from partwise_training.separation.task import Task
+from partwise_training.separation.train import Trainer
 
-TASKS = {task.name: task for task in (BASE_TASK, *DETAIL_TASKS)}
+DEFAULT_BATCH_SIZE, DEFAULT_HOP_COUNT = (24, 128) if torch.cuda.is_available() else (4, 48)
+DETAIL_HOP_COUNT = 32
 
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 InputDirectory = Annotated[Path, typer.Argument(exists=True, file_okay=False)]
@@ -33,6 +37,17 @@ app = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 
 def select_device() -> torch.device:
     return torch.device("cuda" if torch.cuda.is_available() else "cpu")
+
+
+def open_separator(task: Task, checkpoint: Path | None) -> Separator:
+    """Return the model in `checkpoint`, or an untrained model for `task`."""
+    return load_separator(checkpoint) if checkpoint else Separator(task.tracks, task.size)
+
+
+def select_backend(task: Task, checkpoint: Path | None) -> Backend:
+    if checkpoint:
+        return partial(separate_with_pytorch, load_separator(checkpoint).to(select_device()))
+    return partial(separate_with_app, parent=task.parent)
 
 
 @app.command("prepare")
@@ -51,26 +66,42 @@ def run_preparation(
 def run_training(
     corpus_directory: InputDirectory,
     output_checkpoint: Path,
-    task: Annotated[str, typer.Option(help=", ".join(TASKS))] = BASE_TASK.name,
     minutes: Annotated[float, typer.Option(min=0.001)] = 9.0,
     resume_from: OptionalFile = None,
-    base_checkpoint: OptionalFile = None,
     learning_rate: float = 0.004,
-    batch_size: Annotated[int, typer.Option(min=1)] = 24,
-    hop_count: Annotated[int, typer.Option(min=4, help="Crop length in 46 ms hops.")] = 128,
+    batch_size: Annotated[int, typer.Option(min=1)] = DEFAULT_BATCH_SIZE,
+    hop_count: Annotated[
+        int, typer.Option(min=4, help="Crop length in 46 ms hops.")
+    ] = DEFAULT_HOP_COUNT,
     rendered_share: Share = 0.35,
     self_training_share: Share = 0.0,
 ) -> None:
-    """Train for a fixed wall time, on CUDA when it is available."""
-    if task not in TASKS:
-        raise typer.BadParameter(f"expected one of {list(TASKS)}", param_hint="--task")
-    torch.set_float32_matmul_precision("high")
-    definition = TASKS[task]
-    base = load_separator(base_checkpoint) if base_checkpoint else None
-    separator = load_separator(resume_from) if resume_from else create_separator(definition, base)
+    """Train the base model for a fixed wall time, on CUDA when it is available."""
+    separator = open_separator(BASE_TASK, resume_from)
     options = BatchOptions(batch_size, hop_count, rendered_share, self_training_share)
     corpus = load_corpus(corpus_directory, select_device())
-    trainer = Trainer(separator, definition, corpus, options, base)
+    trainer = Trainer(separator, BASE_TASK, corpus, options)
+    trainer.train(60 * minutes, learning_rate, output_checkpoint)
+
+
+@app.command("train-detail")
+def run_detail_training(
+    task_name: DetailTaskName,
+    corpus_directory: InputDirectory,
+    base_checkpoint: InputFile,
+    output_checkpoint: Path,
+    minutes: Annotated[float, typer.Option(min=0.001)] = 9.0,
+    resume_from: OptionalFile = None,
+    learning_rate: float = 0.01,
+    batch_size: Annotated[int, typer.Option(min=1)] = 8,
+    rendered_share: Share = 0.5,
+) -> None:
+    """Train a detail model on inputs with the leakage of BASE_CHECKPOINT."""
+    task = DETAIL_TASKS[task_name]
+    separator, base = open_separator(task, resume_from), load_separator(base_checkpoint)
+    options = BatchOptions(batch_size, DETAIL_HOP_COUNT, rendered_share, self_training_share=0)
+    corpus = load_corpus(corpus_directory, select_device())
+    trainer = DetailTrainer(separator, task, corpus, options, base)
     trainer.train(60 * minutes, learning_rate, output_checkpoint)
 
 
@@ -87,9 +118,7 @@ def run_evaluation(
     songs_directory: InputDirectory, checkpoint: OptionalFile = None, degraded_copies: bool = True
 ) -> None:
     """Score models/base.tflite through the app's code, or a checkpoint through PyTorch."""
-    backend: Backend = separate_with_app
-    if checkpoint:
-        backend = partial(separate_with_pytorch, load_separator(checkpoint).to(select_device()))
+    backend = select_backend(BASE_TASK, checkpoint)
     songs = read_songs(songs_directory)
     for condition in CONDITIONS if degraded_copies else ["original"]:
         print(
@@ -97,7 +126,21 @@ def run_evaluation(
         )
 
 
+@app.command("evaluate-detail")
+def run_detail_evaluation(
+    task_name: DetailTaskName, songs_directory: InputDirectory, checkpoint: OptionalFile = None
+) -> None:
+    """Score a file of models/detail through the app's code, or a checkpoint through PyTorch."""
+    task = DETAIL_TASKS[task_name]
+    backend, recordings = select_backend(task, checkpoint), read_recordings(task, songs_directory)
+    for title, clips in (("songs", recordings), ("paired stems", list(pair_stems(recordings)))):
+        if clips:
+            print(f"[{title}]\n{score_clips(clips, backend).format_report()}", flush=True)
+
+
 if __name__ == "__main__":
     logging.basicConfig(format="%(asctime)s %(message)s")
     logging.getLogger("partwise_training").setLevel(logging.INFO)
+    torch.set_float32_matmul_precision("high")
+    torch.set_flush_denormal(True)
     app()

@@ -9,9 +9,8 @@ import torch
 import torch.nn.functional as F
 
 from partwise_training.audio import Samples, read_audio, write_audio
+from partwise_training.paths import REPOSITORY_DIRECTORY
 from partwise_training.separation.separator import CHUNK_FRAME_COUNT, Separator
-
-REPOSITORY_DIRECTORY = Path(__file__).parents[3]
 
 Tracks = dict[str, Samples]
 Backend = Callable[[Sequence[Samples]], Iterator[Tracks]]

@@ -46,5 +46,5 @@ BASE_TASK = Task(
         Part(HARMONIC_TRACKS, (HARMONIC_LABEL,), 0.25, -1.0, SUBMIX),
         Part(INSTRUMENT_TRACKS, ("accompaniment",), 0.1, 3.0, SUBMIX),
     ),
-    size=NetworkSize(channel_counts=(16, 40, 80, 192), block_count=5),
+    size=NetworkSize(channel_counts=(16, 24, 48, 128), block_count=4),
 )

@@ -59,11 +59,11 @@ class BatchSource:
 
     @torch.no_grad()
     def draw_batch(self) -> tuple[Tensor, Tensor]:
-        """Return tracks [batch, track, 2, frame] and the flags of tracks supervised as a sum.
+        """Return tracks [batch, track, 2, frame] and the routing matrix of `plan_batch`.
 
         A detail task's accompaniment is an additional last track.
         """
-        rows, is_merged = (
+        rows, routing = (
             tensor.to(self._samples.device, non_blocking=True)
             for tensor in plan_batch(self._sampler, self._task, self._batch_size)
         )
@@ -71,4 +71,4 @@ class BatchSource:
         tracks = self._render_tracks(
             self._samples, rows, self._reverbs, self._batch_size, track_count
         )
-        return tracks[..., :-HOP_LENGTH], is_merged
+        return tracks[..., :-HOP_LENGTH], routing

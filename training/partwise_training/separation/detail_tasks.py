@@ -1,18 +1,20 @@
 """The three detail tasks. Low part probabilities leave most instruments out of most mixtures."""
 
 from dataclasses import replace
+from typing import Literal
 
 from partwise_training.separation.base_task import (
     ACOUSTIC_GUITAR,
     BACKING_VOCALS,
-    BASE_TASK,
     ELECTRIC_GUITAR,
     OTHER,
     VOCALS,
 )
+from partwise_training.separation.pitch_network import PitchNetworkSize
 from partwise_training.separation.task import Part, Task
 
 REMAINDER = "remaining_other"
+NETWORK_SIZE = PitchNetworkSize(pitch_channel_count=16, frame_channel_count=96)
 
 LEAD_GUITAR = replace(ELECTRIC_GUITAR, doubling_probability=0.08, pan_deviation=0.4)
 LEAD_VOCAL = replace(VOCALS, doubling_probability=0.03)
@@ -29,7 +31,7 @@ GUITAR_TASK = Task(
         Part((REMAINDER,), ("rhythm_guitar",), 0.1, -4.0, ELECTRIC_GUITAR),
         Part(("lead_guitar", REMAINDER), ("electric_guitar",), 0.15, -2.0, ELECTRIC_GUITAR),
     ),
-    size=BASE_TASK.size,
+    size=NETWORK_SIZE,
     aligned_share=0.4,
 )
 
@@ -44,7 +46,7 @@ OTHER_TASK = Task(
         Part(("sax",), ("sax",), 0.35, -3.0, HORN),
         Part((REMAINDER,), ("misc",), 0.35, -3.0, OTHER),
     ),
-    size=BASE_TASK.size,
+    size=NETWORK_SIZE,
     aligned_share=0.3,
 )
 
@@ -56,8 +58,9 @@ VOCALS_TASK = Task(
         Part(("lead_vocal",), ("lead_vocal",), 1.0, 1.0, LEAD_VOCAL),
         Part(("back_vocal",), ("back_vocal",), 0.5, -6.0, BACKING_VOCALS),
     ),
-    size=BASE_TASK.size,
-    aligned_share=0.7,
+    size=NETWORK_SIZE,
+    aligned_share=0.85,
 )
 
-DETAIL_TASKS = (GUITAR_TASK, OTHER_TASK, VOCALS_TASK)
+DetailTaskName = Literal["guitar", "other", "vocals"]
+DETAIL_TASKS = {task.name: task for task in (GUITAR_TASK, OTHER_TASK, VOCALS_TASK)}

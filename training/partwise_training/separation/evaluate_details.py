@@ -1,48 +1,45 @@
-"""Scores of a detail model: python -m partwise_training.separation.evaluate_details --help"""
+"""Scores of a detail model on songs with labelled stems."""
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
-from functools import partial
 from itertools import combinations
 from pathlib import Path
 from statistics import median
-from typing import Annotated
 
 import numpy as np
-import typer
 
 from partwise_training.audio import SAMPLE_RATE, Samples, read_audio
 from partwise_training.separation.backends import (
     Backend,
     Tracks,
-    separate_with_app,
-    separate_with_pytorch,
 )
-from partwise_training.separation.detail_tasks import DETAIL_TASKS
-from partwise_training.separation.evaluate import measure_energy, measure_sdr, sum_tracks
+from partwise_training.separation.evaluate import (
+    MAXIMUM_PEAK,
+    measure_energy,
+    measure_sdr,
+    sum_tracks,
+)
 from partwise_training.separation.prepare import list_audio_files
-from partwise_training.separation.separator import CHUNK_FRAME_COUNT, load_separator
+from partwise_training.separation.separator import CHUNK_FRAME_COUNT
 from partwise_training.separation.task import Task
 
-TASKS = {task.name: task for task in DETAIL_TASKS}
 PAIRED_STEM_RMS = 0.03
 
 References = dict[tuple[str, ...], Samples]
 """Stems by the tracks that they belong to. An ambiguous label has several tracks."""
 
 
-def read_recordings(task: Task, songs_directories: Sequence[Path]) -> list[References]:
+def read_recordings(task: Task, songs_directory: Path) -> list[References]:
     """Return the stems of each song that has a part of `task`."""
     tracks_by_label = {label: part.tracks for part in task.parts for label in part.labels}
     songs: dict[Path, References] = defaultdict(dict)
-    for directory in songs_directories:
-        for path in list_audio_files(directory, "*/*"):
-            if path.stem in tracks_by_label:
-                songs[path.parent][tracks_by_label[path.stem]] = read_audio(path)
+    for path in list_audio_files(songs_directory, "*/*"):
+        if tracks := tracks_by_label.get(path.stem.lower()):
+            songs[path.parent][tracks] = read_audio(path)
     if not songs:
         raise ValueError(f"No song has a stem with a label in {sorted(tracks_by_label)}")
-    return list(map(_truncate_stems, songs.values()))
+    return list(map(_fit_stems, songs.values()))
 
 
 def pair_stems(recordings: Sequence[References]) -> Iterator[References]:
@@ -51,14 +48,17 @@ def pair_stems(recordings: Sequence[References]) -> Iterator[References]:
         for first_tracks, first in first_song.items():
             for second_tracks, second in second_song.items():
                 if set(first_tracks).isdisjoint(second_tracks):
-                    yield _truncate_stems(
+                    yield _fit_stems(
                         {first_tracks: _cut_excerpt(first), second_tracks: _cut_excerpt(second)}
                     )
 
 
-def _truncate_stems(references: References) -> References:
+def _fit_stems(references: References) -> References:
+    """Truncate to a common length, and attenuate if the sum would clip."""
     frame_count = min(map(len, references.values()))
-    return {tracks: stem[:frame_count] for tracks, stem in references.items()}
+    peak = np.abs(sum_tracks(stem[:frame_count] for stem in references.values())).max()
+    gain = np.float32(MAXIMUM_PEAK / max(peak, MAXIMUM_PEAK))
+    return {tracks: gain * stem[:frame_count] for tracks, stem in references.items()}
 
 
 def _cut_excerpt(stem: Samples) -> Samples:
@@ -107,24 +107,3 @@ def score_clips(clips: Sequence[References], backend: Backend) -> DetailScores:
     for references, estimates in zip(clips, backend(parents), strict=True):
         scores.add_clip(references, estimates)
     return scores
-
-
-def run_evaluation(
-    task: Annotated[str, typer.Argument(help=", ".join(TASKS))],
-    songs_directories: Annotated[list[Path], typer.Argument(exists=True, file_okay=False)],
-    checkpoint: Annotated[Path | None, typer.Option(exists=True, dir_okay=False)] = None,
-) -> None:
-    """Score models/detail/TASK.tflite through the app's code, or a checkpoint through PyTorch."""
-    if task not in TASKS:
-        raise typer.BadParameter(f"expected one of {list(TASKS)}", param_hint="TASK")
-    backend: Backend = partial(separate_with_app, parent=TASKS[task].parent)
-    if checkpoint:
-        backend = partial(separate_with_pytorch, load_separator(checkpoint))
-    recordings = read_recordings(TASKS[task], songs_directories)
-    for title, clips in (("songs", recordings), ("paired stems", list(pair_stems(recordings)))):
-        if clips:
-            print(f"[{title}]\n{score_clips(clips, backend).format_report()}", flush=True)
-
-
-if __name__ == "__main__":
-    typer.run(run_evaluation)

@@ -13,7 +13,7 @@ INT16_MINIMUM, INT16_MAXIMUM = -float(INT16_SCALE), INT16_SCALE - 1.0
 
 
 class ChunkSeparator(nn.Module):
-    """Separates interleaved int16 stereo into int16 tracks that sum to it.
+    """Separates interleaved int16 stereo into int16 tracks that sum to it exactly.
 
     Each track is clamped so that it and the remainder both fit in int16. The last track is the
     remainder, which also saves one inverse transform.
@@ -31,7 +31,7 @@ class ChunkSeparator(nn.Module):
         for index in range(len(self.separator.tracks) - 1):
             track_spectrum = self.separator.apply_mask(spectrum, masks, index)
             estimate = self.separator.transform.compute_audio(track_spectrum)[0].T
-            estimate = estimate.clamp(INT16_MINIMUM, INT16_MAXIMUM)
+            estimate = estimate.round().clamp(INT16_MINIMUM, INT16_MAXIMUM)
             next_remainder = (remainder - estimate).clamp(INT16_MINIMUM, INT16_MAXIMUM)
             tracks.append(remainder - next_remainder)
             remainder = next_remainder

@@ -3,11 +3,18 @@
 import torch
 from torch import Tensor
 
-from partwise_training.separation.separator import Separator
+from partwise_training.separation.separator import Separator, StereoMasks
 
 SPECTRUM_DIMENSIONS = (-4, -3, -2, -1)
 MAGNITUDE_LOSS_WEIGHT = 2.0
 LEAKAGE_PROBABILITY = 0.5
+# Powers relative to the mixture's. Errors below these floors give little gradient.
+RMS_POWER_FLOOR = 1e-4
+MAGNITUDE_POWER_FLOOR = 1e-6
+# Limits the gain that normalizes a quiet parent.
+PARENT_POWER_FLOOR = 0.01
+# Where every child is silent, leakage is shared by the children's mean power.
+CHILD_POWER_FLOOR = 1e-3
 
 
 def compute_track_spectra(separator: Separator, tracks: Tensor) -> Tensor:
@@ -25,27 +32,68 @@ def add_parent_leakage(spectra: Tensor, base: Separator, parent: str) -> Tensor:
     mixture, children = spectra.sum(dim=1), spectra[:, :-1]
     estimate = base.apply_mask(mixture, base.estimate_masks(mixture), base.tracks.index(parent))
     power = children.square().sum(dim=2, keepdim=True)
-    power = power + 1e-3 * power.mean(dim=SPECTRUM_DIMENSIONS, keepdim=True) + 1e-12
+    power = power + CHILD_POWER_FLOOR * power.mean(dim=SPECTRUM_DIMENSIONS, keepdim=True) + 1e-12
     leaky = estimate.unsqueeze(1) * power / power.sum(dim=1, keepdim=True)
     is_leaky = torch.rand(len(spectra), 1, 1, 1, 1, 1, device=spectra.device) < LEAKAGE_PROBABILITY
     parent_power = (
         children.sum(dim=1, keepdim=True).square().mean(SPECTRUM_DIMENSIONS, keepdim=True)
     )
-    return torch.where(is_leaky, leaky, children) / (2 * parent_power + 0.01).sqrt()
+    return torch.where(is_leaky, leaky, children) / (2 * parent_power + PARENT_POWER_FLOOR).sqrt()
 
 
-def compute_loss(separator: Separator, targets: Tensor, is_merged: Tensor) -> Tensor:
+def measure_correlations(separator: Separator, mixture: Tensor, targets: Tensor) -> list[Tensor]:
+    """Return four band averages [batch, track, band, frame] of products with each target.
+
+    They are: left by left, right by right, both opposite channels, and the target's own power.
+    """
+    left, right = mixture.unsqueeze(1).unbind(4)
+    target_left, target_right = targets.unbind(4)
+    products = (
+        left * target_left,
+        right * target_right,
+        right * target_left + left * target_right,
+        target_left.square() + target_right.square(),
+    )
+    return [separator.features.pool_rows(each[:, :, 0] + each[:, :, 1]) for each in products]
+
+
+def compute_error_power(
+    separator: Separator, masks: StereoMasks, mixture: Tensor, targets: Tensor
+) -> Tensor:
+    """Return |masked mixture - target|^2 as [batch, track, band, frame], summed over channels.
+
+    Masks are constant within a band, so the square is expanded and only band averages carry
+    gradients. That is many times cheaper than differentiating the masked spectra.
+    """
+    left_power, right_power, cross_power, power = measure_correlations(
+        separator, mixture, mixture.unsqueeze(1)
+    )
+    left_match, right_match, cross_match, target_power = measure_correlations(
+        separator, mixture, targets
+    )
+    left, right = masks.direct.unbind(3)
+    cross = masks.cross.squeeze(3)
+    return (
+        left * (left * left_power - 2 * left_match)
+        + right * (right * right_power - 2 * right_match)
+        + cross * (cross * power + (left + right) * cross_power - 2 * cross_match)
+        + target_power
+    ).clamp(min=0)
+
+
+def compute_loss(separator: Separator, targets: Tensor, routing: Tensor) -> Tensor:
     """Return the RMS plus the mean magnitude of each track's error, summed over the tracks.
 
     The RMS term follows the SDR metric and drives an absent track to silence. The magnitude term
-    gives quiet high frequencies more weight. Tracks flagged in `is_merged` share one error.
+    gives quiet high frequencies more weight. `routing` [batch, target, track] sums the estimates
+    that share a target.
     """
     mixture = targets.sum(dim=1)
-    errors = separator.apply_masks(mixture, separator.estimate_masks(mixture)) - targets
-    flags = is_merged[:, :, None, None, None, None]
-    merged_count = flags.sum(dim=1, keepdim=True).clamp(min=1)
-    errors = torch.where(flags, (errors * flags).sum(dim=1, keepdim=True) / merged_count, errors)
-    power = errors.square().sum(dim=2).flatten(2)
-    rms = (power.mean(dim=2) + 1e-4).sqrt()
-    magnitude = (power + 1e-6).sqrt().mean(dim=2)
+    masks = StereoMasks(
+        *((routing @ mask.flatten(2)).view_as(mask) for mask in separator.estimate_masks(mixture))
+    )
+    power = 0.5 * compute_error_power(separator, masks, mixture, targets)
+    band_shares = separator.features.band_shares
+    rms = ((power.mean(dim=3) * band_shares).sum(dim=2) + RMS_POWER_FLOOR).sqrt()
+    magnitude = ((power + MAGNITUDE_POWER_FLOOR).sqrt().mean(dim=3) * band_shares).sum(dim=2)
     return (rms + MAGNITUDE_LOSS_WEIGHT * magnitude).sum(dim=1).mean()

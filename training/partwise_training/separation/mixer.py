@@ -1,7 +1,7 @@
 """Renders sampled crops into the tracks of training mixtures, on the training device."""
 
 import random
-from collections.abc import Sequence
+from collections.abc import Mapping
 from typing import NamedTuple
 
 import torch
@@ -13,7 +13,6 @@ from partwise_training.separation.effects import draw_flags, draw_uniform, measu
 from partwise_training.separation.sampler import Crop, CropSampler
 from partwise_training.separation.task import Task
 
-MEAN_CROP_CAPACITY = 5.5
 DIRECT_INPUT_SUFFIX = "-di"
 DIRECT_INPUT_DRIVE_PROBABILITY = 0.8
 DIRECT_INPUT_DRIVE_FACTOR = 1.5
@@ -39,13 +38,13 @@ class CropTable(NamedTuple):
     pan_deviation: Tensor
 
 
-def _describe_crop(crop: Crop, mixture_index: int, tracks: Sequence[str]) -> list[float]:
+def _describe_crop(crop: Crop, mixture_index: int, targets: Mapping[str, int]) -> list[float]:
     """Return a row of a CropTable. Accompaniment goes to the index after the last track."""
     recording, production = crop.recording, crop.part.production
     is_direct = recording.source.endswith(DIRECT_INPUT_SUFFIX)
     return [
         mixture_index,
-        tracks.index(crop.part.tracks[0]) if crop.part.tracks else len(tracks),
+        targets[crop.part.tracks[0]] if crop.part.tracks else len(targets),
         recording.offset,
         recording.frame_count,
         crop.start_seconds * recording.sample_rate,
@@ -60,8 +59,9 @@ def _describe_crop(crop: Crop, mixture_index: int, tracks: Sequence[str]) -> lis
 
 
 def plan_batch(sampler: CropSampler, task: Task, batch_size: int) -> tuple[Tensor, Tensor]:
-    """Return CropTable rows, and [batch, track] flags of the tracks supervised only as a sum.
+    """Return CropTable rows, and a routing matrix [batch, target, track].
 
+    The tracks of an ambiguous label are all routed to one target, that of the first of them.
     The row count is fixed, so that a compiled renderer sees static shapes. Surplus crops are
     dropped from the fullest mixtures, and missing rows are filled with silent crops.
     """
@@ -70,18 +70,17 @@ def plan_batch(sampler: CropSampler, task: Task, batch_size: int) -> tuple[Tenso
         crops = sampler.draw_mixture(is_aligned=random.random() < task.aligned_share)
         crops.sort(key=lambda crop: (not crop.part.tracks, random.random()))
         ranked_crops += [(rank, mixture_index, crop) for rank, crop in enumerate(crops)]
-    capacity = round(MEAN_CROP_CAPACITY * batch_size)
-    rows = []
-    is_merged = torch.zeros(batch_size, len(task.tracks), dtype=torch.bool)
-    for _, mixture_index, crop in sorted(ranked_crops)[:capacity]:
-        rows.append(_describe_crop(crop, mixture_index, task.tracks))
-        if len(crop.part.tracks) > 1:
-            is_merged[mixture_index, [task.tracks.index(track) for track in crop.part.tracks]] = (
-                True
-            )
-    silent_row = _describe_crop(crop._replace(gain=0.0), 0, task.tracks)
-    rows += [silent_row] * (capacity - len(rows))
-    return torch.tensor(rows, dtype=torch.float64), is_merged
+    capacity = round(task.mean_crop_capacity * batch_size)
+    kept_crops = sorted(ranked_crops)[:capacity]
+    targets = [{track: index for index, track in enumerate(task.tracks)} for _ in range(batch_size)]
+    for _, index, crop in sorted(kept_crops, key=lambda entry: len(entry[2].part.tracks)):
+        for track in crop.part.tracks:
+            targets[index][track] = task.tracks.index(crop.part.tracks[0])
+    rows = [_describe_crop(crop, index, targets[index]) for _, index, crop in kept_crops]
+    silent_crop = kept_crops[0][2]._replace(gain=0.0)
+    rows += [_describe_crop(silent_crop, 0, targets[0])] * (capacity - len(rows))
+    routing = torch.eye(len(task.tracks))[torch.tensor([list(each.values()) for each in targets])]
+    return torch.tensor(rows, dtype=torch.float64), routing.mT.contiguous()
 
 
 def _render_sources(samples: Tensor, table: CropTable, frame_count: int) -> tuple[Tensor, ...]:

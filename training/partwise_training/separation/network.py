@@ -1,4 +1,4 @@
-"""The mask network: a U-Net over bands and frames with axial attention at the bottleneck.
+"""A U-Net over bands and frames with axial attention at the bottleneck.
 
 Batch normalization and ReLU fold into the convolutions at export, so they cost nothing there.
 """

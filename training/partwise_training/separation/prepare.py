@@ -68,6 +68,12 @@ def find_stem_files(directory: Path) -> Iterator[StemFile]:
         yield StemFile(path, label, song, row["source"], row["license"])
 
 
+def _allows_commercial_use(file: StemFile) -> bool:
+    if not file.license:
+        raise ValueError(f"{file.path} has no license in manifest.csv")
+    return NON_COMMERCIAL_PATTERN.search(file.license) is None
+
+
 def _decode_stem(file: StemFile) -> tuple[Tensor, int]:
     samples, sample_rate = decode_audio(file.path)
     return torch.from_numpy(quantize_samples(samples)), sample_rate
@@ -77,12 +83,9 @@ def prepare_corpus(
     directories: Sequence[Path], output_directory: Path, exclude_non_commercial: bool = False
 ) -> list[Recording]:
     """Decode every audible stem of `directories` into `output_directory`."""
-    files = [
-        file
-        for directory in directories
-        for file in find_stem_files(directory)
-        if not (exclude_non_commercial and NON_COMMERCIAL_PATTERN.search(file.license))
-    ]
+    files = [file for directory in directories for file in find_stem_files(directory)]
+    if exclude_non_commercial:
+        files = list(filter(_allows_commercial_use, files))
     if not files:
         names = ", ".join(map(str, directories))
         raise ValueError(f"No usable songs/SONG/LABEL.* or solo/LABEL/SOURCE/* files in {names}")

@@ -4,7 +4,7 @@ import torch
 from torch import Tensor
 
 from partwise_training.audio import INT16_SCALE, SAMPLE_RATE
-from partwise_training.separation.base_task import HARMONIC_LABEL
+from partwise_training.separation.base_task import HARMONIC_LABEL, HARMONIC_TRACKS
 from partwise_training.separation.corpus import Corpus, Recording, measure_activity
 from partwise_training.separation.effects import read_crops
 from partwise_training.separation.prepare import UNLABELLED
@@ -24,7 +24,9 @@ def _estimate_stems(teacher: Separator, mixtures: Tensor) -> Tensor:
     shift = HOP_LENGTH // 2
     second_pass = teacher(mixtures.flip(1).roll(shift, dims=2)).flip(2).roll(-shift, dims=3)
     tracks = 0.5 * (teacher(mixtures) + second_pass)
-    return torch.cat([tracks[:, :3], tracks[:, 3:].sum(dim=1, keepdim=True)], dim=1)
+    stems = dict(zip(teacher.tracks, tracks.unbind(1), strict=True))
+    stems[HARMONIC_LABEL] = sum(stems[track] for track in HARMONIC_TRACKS)
+    return torch.stack([stems[label] for label in LABELS], dim=1)
 
 
 def _read_chunks(samples: Tensor, chunks: list[tuple[Recording, int]]) -> Tensor:

@@ -11,7 +11,9 @@ from torch import Tensor, nn
 
 from partwise_training.checkpoint import load_checkpoint, save_checkpoint
 from partwise_training.separation.features import FeatureExtractor, get_row_bands
-from partwise_training.separation.network import MaskNetwork, NetworkSize
+from partwise_training.separation.hybrid_network import HybridNetwork
+from partwise_training.separation.network import NetworkSize
+from partwise_training.separation.pitch_network import PitchNetwork, PitchNetworkSize
 from partwise_training.separation.transform import HOP_LENGTH, ShortTimeTransform
 
 CHUNK_FRAME_COUNT = 215 * HOP_LENGTH
@@ -28,39 +30,47 @@ class StereoMasks(NamedTuple):
 
 
 class Separator(nn.Module):
-    def __init__(self, tracks: Sequence[str], size: NetworkSize) -> None:
+    def __init__(self, tracks: Sequence[str], size: NetworkSize | PitchNetworkSize) -> None:
         super().__init__()
         self.tracks = tuple(tracks)
         self.size = size
         self.transform = ShortTimeTransform()
         self.features = FeatureExtractor()
-        self.network = MaskNetwork(size, 3 * len(tracks))
+        self.network = (
+            HybridNetwork(size, len(tracks))
+            if isinstance(size, NetworkSize)
+            else PitchNetwork(size, len(tracks))
+        )
         self.row_bands = nn.Buffer(get_row_bands().int(), persistent=False)
 
     def estimate_masks(self, spectrum: Tensor) -> StereoMasks:
-        features, stereo_width = self.features(spectrum)
+        return self.predict_masks(*self.features(spectrum))
+
+    def predict_masks(self, features: Tensor, stereo_width: Tensor) -> StereoMasks:
         with torch.autocast("cuda", torch.bfloat16) if features.is_cuda else nullcontext():
             logits = self.network(features.contiguous(memory_format=torch.channels_last))
-        # XNNPACK in TFLite 2.17 has no sum, and a softmax over the last axis only.
-        mid, side, pan = logits.float().permute(0, 2, 3, 1).chunk(3, dim=3)
-        mid, side, pan = (
-            values.permute(0, 3, 1, 2).contiguous()
-            for values in (mid.softmax(dim=3), side.softmax(dim=3), pan.tanh())
-        )
+        if logits.requires_grad and logits.is_cpu:
+            # PyTorch's CPU softmax is slow over a short last axis.
+            mid, side, pan = logits.chunk(3, dim=1)
+            mid, side, pan = mid.softmax(dim=1), side.softmax(dim=1), pan.tanh()
+        else:
+            # XNNPACK in TFLite 2.17 has no sum, and a softmax over the last axis only.
+            mid, side, pan = logits.float().permute(0, 2, 3, 1).chunk(3, dim=3)
+            mid, side, pan = (
+                values.permute(0, 3, 1, 2).contiguous()
+                for values in (mid.softmax(dim=3), side.softmax(dim=3), pan.tanh())
+            )
         gain = 0.5 * (mid + side)
         pan = pan * gain * stereo_width[:, None]
         pan = pan - gain * (len(self.tracks) * pan.mean(dim=1, keepdim=True))
         return StereoMasks(torch.stack([gain + pan, gain - pan], dim=3), (mid - gain).unsqueeze(3))
 
-    def apply_masks(self, spectrum: Tensor, masks: StereoMasks) -> Tensor:
-        """Return one spectrum per track of `masks`, stacked after the batch dimension."""
-        direct, cross = (mask.index_select(2, self.row_bands).unsqueeze(2) for mask in masks)
-        return direct * spectrum.unsqueeze(1) + cross * spectrum.flip(3).unsqueeze(1)
-
     def apply_mask(self, spectrum: Tensor, masks: StereoMasks, track_index: int) -> Tensor:
         """Return the spectrum of one track."""
-        track_masks = StereoMasks(*(mask.narrow(1, track_index, 1) for mask in masks))
-        return self.apply_masks(spectrum, track_masks).squeeze(1)
+        direct, cross = (
+            mask[:, track_index].index_select(1, self.row_bands).unsqueeze(1) for mask in masks
+        )
+        return direct * spectrum + cross * spectrum.flip(3)
 
     def forward(self, mixture: Tensor) -> Tensor:
         """Separate [batch, 2, frame_count] into [batch, track, 2, frame_count].
@@ -82,6 +92,7 @@ def save_separator(path: Path, separator: Separator) -> None:
 
 def load_separator(path: Path) -> Separator:
     weights, metadata = load_checkpoint(path)
-    separator = Separator(metadata["tracks"], NetworkSize(**metadata["size"]))
+    size_type = NetworkSize if "block_count" in metadata["size"] else PitchNetworkSize
+    separator = Separator(metadata["tracks"], size_type(**metadata["size"]))
     separator.load_state_dict(weights)
     return separator.eval()

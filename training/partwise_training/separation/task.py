@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from partwise_training.separation.network import NetworkSize
+from partwise_training.separation.pitch_network import PitchNetworkSize
 
 
 @dataclass(frozen=True)
@@ -43,6 +44,7 @@ class Task:
     name: str
     tracks: tuple[str, ...]
     parts: tuple[Part, ...]
-    size: NetworkSize
+    size: NetworkSize | PitchNetworkSize
     parent: str | None = None
     aligned_share: float = 0.5
+    mean_crop_capacity: float = 5.5  # Crops rendered per mixture.

@@ -50,6 +50,6 @@ def test_reads_only_the_stems_of_the_task(tmp_path):
     for name in ("first/rhythm_guitar.wav", "first/bass.wav", "second/drums.wav"):
         write_audio(tmp_path / name, FIRST)
 
-    recordings = read_recordings(GUITAR_TASK, [tmp_path])
+    recordings = read_recordings(GUITAR_TASK, tmp_path)
 
     assert [list(references) for references in recordings] == [[("remaining_other",)]]

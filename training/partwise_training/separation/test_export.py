@@ -1,9 +1,8 @@
-from pathlib import Path
-
 import numpy as np
 import pytest
 import torch
 
+from partwise_training.paths import CHECKPOINTS_DIRECTORY, MODELS_DIRECTORY
 from partwise_training.separation.evaluate import measure_sdr
 from partwise_training.separation.export import export_separator
 from partwise_training.separation.separator import CHUNK_FRAME_COUNT, load_separator
@@ -11,7 +10,6 @@ from partwise_training.separation.transform import HOP_LENGTH
 from partwise_training.tflite import TfliteModel
 
 FRAME_COUNT = 7 * HOP_LENGTH
-REPOSITORY_DIRECTORY = Path(__file__).parents[3]
 
 
 @pytest.fixture(scope="module")
@@ -32,9 +30,11 @@ def test_named_outputs_match_pytorch(exported_model, separator):
     assert measure_parity_db(exported_model, separator, FRAME_COUNT) > 50
 
 
-def test_bundled_model_matches_the_committed_checkpoint():
-    model = TfliteModel(REPOSITORY_DIRECTORY / "models/base.tflite")
-    separator = load_separator(REPOSITORY_DIRECTORY / "training/checkpoints/base.pt")
+@pytest.mark.parametrize("name", ["base", "detail/guitar", "detail/other", "detail/vocals"])
+def test_shipped_model_matches_the_committed_checkpoint(name):
+    path = MODELS_DIRECTORY / f"{name}.tflite"
+    model = TfliteModel(path)
+    separator = load_separator(CHECKPOINTS_DIRECTORY / f"{path.stem}.pt")
 
     assert measure_parity_db(model, separator, CHUNK_FRAME_COUNT) > 40
 
@@ -44,7 +44,7 @@ def test_tracks_of_a_full_scale_input_sum_to_it(exported_model):
 
     tracks = exported_model.run({"mixture": mixture})
 
-    assert np.abs(np.sum(list(tracks.values()), axis=0) - mixture).max() < len(tracks)
+    np.testing.assert_array_equal(np.sum(list(tracks.values()), axis=0), mixture)
 
 
 def test_silence_gives_silence(exported_model):

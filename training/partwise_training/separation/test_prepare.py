@@ -18,13 +18,20 @@ def test_flag_excludes_non_commercial_sources(stems_directory):
     (stems_directory / "manifest.csv").write_text(
         "path,source,license\n"
         "songs/song/bass.wav,band,CC BY-NC-SA 4.0\n"
-        "songs/song/lead_vocal.wav,band,CC BY 4.0\n",
+        "songs/song/lead_vocal.wav,band,CC BY 4.0\n"
+        "solo/back_vocal/choir/take.wav,choir,CC0 1.0\n"
+        "solo/mixture/band/take.wav,band,educational use only\n",
         encoding="utf-8-sig",
     )
 
     labels = prepare_labels(stems_directory, exclude_non_commercial=True)
 
-    assert labels == ["back_vocal", "lead_vocal", "mixture"]
+    assert labels == ["back_vocal", "lead_vocal"]
+
+
+def test_flag_rejects_a_file_of_unknown_license(stems_directory):
+    with pytest.raises(ValueError, match="has no license"):
+        prepare_labels(stems_directory, exclude_non_commercial=True)
 
 
 def test_silent_stem_is_left_out(stems_directory):

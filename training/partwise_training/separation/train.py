@@ -13,7 +13,6 @@ from partwise_training.schedule import get_learning_rate_factor
 from partwise_training.separation.batches import BatchOptions, BatchSource
 from partwise_training.separation.corpus import Corpus
 from partwise_training.separation.loss import (
-    add_parent_leakage,
     compute_loss,
     compute_track_spectra,
 )
@@ -28,17 +27,8 @@ MAXIMUM_GRADIENT_NORM = 2.0
 logger = logging.getLogger(__name__)
 
 
-def create_separator(task: Task, base: Separator | None = None) -> Separator:
-    """Return a new model for `task`. It takes the hidden layers of a `base` of the same size."""
-    separator = Separator(task.tracks, task.size)
-    if base is not None and base.size == task.size:
-        output_weights = separator.network.output.state_dict(prefix="output.")
-        separator.network.load_state_dict(base.network.state_dict() | output_weights)
-    return separator
-
-
 class Trainer:
-    """Trains `separator` on the device of `corpus`. A detail task needs the frozen `base` model."""
+    """Trains `separator` on the device of `corpus`."""
 
     def __init__(
         self,
@@ -46,17 +36,13 @@ class Trainer:
         task: Task,
         corpus: Corpus,
         options: BatchOptions,
-        base: Separator | None = None,
     ) -> None:
         if separator.tracks != task.tracks:
             raise ValueError(
                 f"The checkpoint has tracks {separator.tracks}; expected {task.tracks}"
             )
-        if task.parent and not base:
-            raise ValueError(f"Task {task.name!r} needs a base checkpoint")
         device = corpus.samples.device
         self._separator = separator.to(device).train()
-        self._base = base.to(device) if base else None
         self._task, self._corpus, self._options = task, corpus, options
         self._optimizer = Muon(separator, learning_rate=0.0)
         self._average = WeightAverage(separator)
@@ -90,12 +76,10 @@ class Trainer:
             torch.cuda.empty_cache()
         return BatchSource(corpus, self._task, self._options)
 
-    def _compute_loss(self, tracks: Tensor, is_merged: Tensor) -> Tensor:
+    def _compute_loss(self, tracks: Tensor, routing: Tensor) -> Tensor:
         with torch.no_grad():
             targets = compute_track_spectra(self._separator, tracks)
-            if self._base is not None and self._task.parent is not None:
-                targets = add_parent_leakage(targets, self._base, self._task.parent)
-        return compute_loss(self._separator, targets, is_merged)
+        return compute_loss(self._separator, targets, routing)
 
     def run_step(self, batches: BatchSource, learning_rate: float) -> Tensor:
         """Update the weights on one batch, and return its loss."""
