@@ -51,10 +51,9 @@ def label_corpus(
 def train_model(
     examples_directory: Path,
     checkpoint: Path,
-    seconds: float = 360,
-    batch_size: int = 32,
-    device: str = "cpu",
-    initial_checkpoint: Path | None = None,
+    minutes: float = 9,
+    batch_size: Annotated[int | None, typer.Option(help="32 on CUDA, 4 on the CPU.")] = None,
+    resume_from: Path | None = None,
 ) -> None:
     """Train on the examples that are not held out, for a fixed wall time."""
     import torch
@@ -66,10 +65,12 @@ def train_model(
     paths = list_examples(examples_directory, is_held_out=False)
     if not paths:
         raise typer.BadParameter(f"examples_directory {examples_directory} has no examples")
-    network = load_network(initial_checkpoint) if initial_checkpoint else HarmonyNetwork()
+    network = load_network(resume_from) if resume_from else HarmonyNetwork()
+    device, default_batch_size = ("cuda", 32) if torch.cuda.is_available() else ("cpu", 4)
     torch.backends.cudnn.benchmark = True
     torch.nn.utils.convert_conv2d_weight_memory_format(network.to(device), torch.channels_last)
-    train_network(network, Dataset(paths, torch.device(device)), checkpoint, seconds, batch_size)
+    dataset = Dataset(paths, torch.device(device))
+    train_network(network, dataset, checkpoint, 60 * minutes, batch_size or default_batch_size)
 
 
 @app.command("export")

@@ -12,15 +12,13 @@ from partwise_training.harmony.spectrograms import (
     normalize_level,
 )
 from partwise_training.harmony.vocabulary import KEY_COUNT, NO_BASS, NO_CHORD, UNLABELLED
+from partwise_training.separation.effects import draw_uniform
 
 MAXIMUM_TRANSPOSITION = 4
+MAXIMUM_DETUNING = 0.45
+MEL_BANDS_PER_SEMITONE = 0.25
 EQUALIZER_POINT_COUNT = 7
 NOISE_ONLY_PROBABILITY = 0.01
-
-
-def _sample_uniform(batch: Tensor, low: float, high: float) -> Tensor:
-    """Return one value per item of `batch`, with the shape [batch, 1, 1]."""
-    return torch.empty(len(batch), 1, 1, device=batch.device).uniform_(low, high)
 
 
 def shift_bands(magnitudes: Tensor, shifts: Tensor) -> Tensor:
@@ -41,7 +39,7 @@ def transpose_batch(batch: Frames, semitones: Tensor) -> Frames:
         torch.arange(KEY_COUNT, device=steps.device), -steps, KEY_COUNT
     )
     return batch._replace(
-        rhythm=shift_bands(batch.rhythm, semitones / 4),
+        rhythm=shift_bands(batch.rhythm, semitones * MEL_BANDS_PER_SEMITONE),
         pitch=shift_bands(batch.pitch, semitones * BANDS_PER_SEMITONE),
         chord=_transpose_classes(batch.chord, steps[:, 0], NO_CHORD),
         bass=_transpose_classes(batch.bass, steps[:, 0], NO_BASS),
@@ -60,15 +58,15 @@ def _degrade_magnitudes(magnitudes: Tensor, frame_rate: int) -> Tensor:
     power = normalize_level(magnitudes).square()
     frame_count = power.shape[1]
     times = torch.arange(frame_count, device=power.device)[:, None] / frame_rate
-    response = (-times / _sample_uniform(power, 0.04, 0.25)).softmax(1)
+    response = (-times / draw_uniform(power, 0.04, 0.25)).softmax(1)
     spectra = [torch.fft.rfft(signal, 2 * frame_count, dim=1) for signal in (power, response)]
     tail = torch.fft.irfft(spectra[0] * spectra[1], dim=1)[:, :frame_count].relu()
-    power = power + tail * _sample_uniform(power, -1, 1).relu()
+    power = power + tail * draw_uniform(power, -1, 1).relu()
 
-    noise_level = 10 ** _sample_uniform(power, -8, -3) * (_sample_uniform(power, 0, 1) < 0.7)
+    noise_level = 10 ** draw_uniform(power, -8, -3) * (draw_uniform(power, 0, 1) < 0.7)
     noise = torch.empty_like(power).exponential_() * _sample_gain_curve(power, 1.5)
-    jitter = (torch.randn_like(power) * _sample_uniform(power, 0, 0.15)).exp()
-    magnitudes = (power + noise_level * noise) ** _sample_uniform(power, 0.42, 0.58)
+    jitter = (torch.randn_like(power) * draw_uniform(power, 0, 0.15)).exp()
+    magnitudes = (power + noise_level * noise) ** draw_uniform(power, 0.42, 0.58)
     return magnitudes * _sample_gain_curve(power, 0.5) * jitter
 
 
@@ -85,9 +83,9 @@ def _silence_items(batch: Frames, is_kept: Tensor) -> Frames:
 
 def augment_batch(batch: Frames) -> Frames:
     limit = MAXIMUM_TRANSPOSITION + 0.5
-    detuning = 0.45 * _sample_uniform(batch.pitch, -1, 1) ** 3
-    batch = transpose_batch(batch, _sample_uniform(batch.pitch, -limit, limit).round() + detuning)
-    batch = _silence_items(batch, _sample_uniform(batch.pitch, 0, 1) > NOISE_ONLY_PROBABILITY)
+    detuning = MAXIMUM_DETUNING * draw_uniform(batch.pitch, -1, 1) ** 3
+    batch = transpose_batch(batch, draw_uniform(batch.pitch, -limit, limit).round() + detuning)
+    batch = _silence_items(batch, draw_uniform(batch.pitch, 0, 1) > NOISE_ONLY_PROBABILITY)
     return batch._replace(
         rhythm=_degrade_magnitudes(batch.rhythm, RHYTHM_FRAME_RATE),
         pitch=_degrade_magnitudes(batch.pitch, PITCH_FRAME_RATE),

@@ -6,6 +6,7 @@ from typing import NamedTuple, TypeVar
 import numpy as np
 
 from partwise_training.harmony.vocabulary import QUALITY_INTERVALS, UNLABELLED, encode_key
+from partwise_training.rendering.chart import MAJOR_SCALE
 
 Item = TypeVar("Item")
 
@@ -44,7 +45,6 @@ MINOR_DEGREES = {
     (7, "aug", "aug"): 1.5,
 }
 BLUES_DEGREES = (0, 0, 0, 0, 5, 5, 0, 0, 7, 5, 0, 7)
-MAJOR_SCALE = (0, 2, 4, 5, 7, 9, 11)
 MINOR_SCALE = (0, 2, 3, 5, 7, 8, 10)
 BLUES_SCALE = (0, 3, 5, 7, 10)
 

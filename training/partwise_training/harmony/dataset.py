@@ -21,6 +21,8 @@ from partwise_training.harmony.vocabulary import NO_BASS, NO_CHORD
 SOURCE_WEIGHTS = {"recordings": 0.53, "charts": 0.17, "scores": 0.3}
 HELD_OUT_PERCENT = 7
 CROP_SECONDS = 16
+CROP_OVERHANG = 0.1
+SHORT_CROP_PROBABILITY = 0.06
 LOG_SPEED_DEVIATION = 0.14
 BEAT_TARGET_DEVIATION_SECONDS = 0.022
 
@@ -43,7 +45,8 @@ def list_examples(directory: Path, is_held_out: bool) -> list[Path]:
     """Files are named `SOURCE/PIECE.INDEX.npz`. All excerpts of a piece are on the same side."""
     return [
         path
-        for path in sorted(directory.glob("*/*.npz"))
+        for source in SOURCE_WEIGHTS
+        for path in sorted(directory.glob(f"{source}/*.npz"))
         if (zlib.crc32(path.name.split(".")[0].encode()) % 100 < HELD_OUT_PERCENT) == is_held_out
     ]
 
@@ -100,8 +103,8 @@ class Dataset:
         crop_length = CROP_SECONDS * RHYTHM_FRAME_RATE
         speeds = (LOG_SPEED_DEVIATION * torch.randn_like(lengths.float()).clamp(-2, 2)).exp()
         # Some crops overhang an end of the example, as the chunk of a short recording does.
-        positions = 1.2 * torch.rand_like(speeds) - 0.1
-        is_short = torch.rand_like(speeds) < 0.06
+        positions = torch.empty_like(speeds).uniform_(-CROP_OVERHANG, 1 + CROP_OVERHANG)
+        is_short = torch.rand_like(speeds) < SHORT_CROP_PROBABILITY
         starts = positions * (lengths - speeds * crop_length * ~is_short)
         frames = (starts + speeds * torch.arange(crop_length, device=speeds.device)).round().long()
 

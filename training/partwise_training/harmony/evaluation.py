@@ -11,14 +11,15 @@ import mir_eval
 import numpy as np
 from numpy.typing import NDArray
 
-REPOSITORY_DIRECTORY = Path(__file__).parents[3]
+from partwise_training.paths import REPOSITORY_DIRECTORY
+
 BASS_DEGREES = ("1", "b2", "2", "b3", "3", "4", "b5", "5", "b6", "6", "b7", "7")
 CHORD_METRICS = ("majmin", "majmin_inv", "sevenths")
 
 
 class Estimate(NamedTuple):
     beat_times: NDArray[np.float64]
-    downbeat_times: NDArray[np.float64]
+    downbeat_times: NDArray[np.float64] | None
     chord_times: NDArray[np.float64]
     """Each chord lasts until the next one, and the last until the end of the reference."""
     chords: list[str]
@@ -51,6 +52,11 @@ def estimate_with_app(paths: Sequence[Path]) -> list[Estimate]:
     return list(map(parse_analysis, output.splitlines()))
 
 
+def _score_beats(reference: NDArray[np.float64], estimated: NDArray[np.float64]) -> float:
+    """Return the F-measure without the first 5 s, as `mir_eval.beat.evaluate` does."""
+    return float(mir_eval.beat.f_measure(*map(mir_eval.beat.trim_beats, (reference, estimated))))
+
+
 def _score_chords(reference_path: Path, estimate: Estimate) -> dict[str, float]:
     intervals, labels = mir_eval.io.load_labeled_intervals(str(reference_path))
     end_time = max([intervals.max(), *estimate.chord_times]) + 1
@@ -66,14 +72,14 @@ def _score_chords(reference_path: Path, estimate: Estimate) -> dict[str, float]:
 
 
 def score_estimate(audio_path: Path, estimate: Estimate) -> dict[str, float]:
-    """Return the metrics for which `audio_path` has a reference. No beats are trimmed."""
+    """Return the metrics for which `audio_path` has a reference."""
     scores = {}
     if (path := audio_path.with_suffix(".beats")).exists():
         reference = np.loadtxt(path, ndmin=2)
-        scores["beat"] = mir_eval.beat.f_measure(reference[:, 0], estimate.beat_times)
-        if reference.shape[1] > 1:
+        scores["beat"] = _score_beats(reference[:, 0], estimate.beat_times)
+        if reference.shape[1] > 1 and estimate.downbeat_times is not None:
             downbeat_times = reference[reference[:, 1] == 1, 0]
-            scores["downbeat"] = mir_eval.beat.f_measure(downbeat_times, estimate.downbeat_times)
+            scores["downbeat"] = _score_beats(downbeat_times, estimate.downbeat_times)
     if (path := audio_path.with_suffix(".lab")).exists():
         scores |= _score_chords(path, estimate)
     if (path := audio_path.with_suffix(".key")).exists():

@@ -46,7 +46,7 @@ def estimate_with_librosa(paths: Sequence[Path]) -> Iterator[Estimate]:
         )
         chords = [chord_names[state] for state in states]
         key = key_names[np.corrcoef(chroma.mean(1), profiles)[0, 1:].argmax()]
-        yield Estimate(beat_times, np.array([]), librosa.times_like(states), chords, key)
+        yield Estimate(beat_times, None, librosa.times_like(states), chords, key)
 
 
 def estimate_with_madmom(paths: Sequence[Path]) -> Iterator[Estimate]:

@@ -7,6 +7,7 @@ from pathlib import Path
 
 import numpy as np
 
+from partwise_training.harmony.charts import MINOR_SCALE
 from partwise_training.harmony.rendering import (
     MELODY_CHANNEL,
     RENDER_SECONDS,
@@ -15,6 +16,7 @@ from partwise_training.harmony.rendering import (
     Segment,
 )
 from partwise_training.harmony.vocabulary import UNLABELLED, encode_chord, encode_key
+from partwise_training.rendering.chart import MAJOR_SCALE
 
 Row = dict[str, str]
 
@@ -31,7 +33,10 @@ CHORD_TYPE_QUALITIES = {
     "mm7": "min7",
 }
 NUMERALS = ("i", "ii", "iii", "iv", "v", "vi", "vii")
-SCALES = {False: (0, 2, 4, 5, 7, 9, 11), True: (0, 2, 3, 5, 7, 8, 10)}
+SCALES = {False: MAJOR_SCALE, True: MINOR_SCALE}
+MINIMUM_NOTE_COUNT = 250
+ONSETS_PER_SECOND_RANGE = (1.8, 7)
+TEMPO_RANGE = (60, 180)
 ACCOMPANIMENT_CHANNEL = 1
 ACCOMPANIMENT_PROGRAMS = (0, 0, 0, 0, 0, 0, 0, 1, 6, 24, 48, 48)
 VOICE_PROGRAMS = (52, 53, 53, 54, 85, 40, 42, 66, 68, 70)
@@ -118,12 +123,14 @@ def arrange_score(harmonies_path: Path, random: np.random.Generator) -> Arrangem
     notes_name = harmonies_path.name.replace("harmonies", "notes")
     rows = _read_rows(harmonies_path.parent.with_name("notes") / notes_name)
     onsets = np.array([_get_onset(row) for row in rows])
-    first_row = rows[random.integers(max(1, len(rows) - 250))]
+    first_row = rows[random.integers(max(1, len(rows) - MINIMUM_NOTE_COUNT))]
     origin = _get_onset(first_row) - 4 * float(Fraction(first_row["mn_onset"]))
     quarters_per_onset = np.diff(np.unique(onsets[onsets >= origin])[:100]).mean()
-    quarters_per_minute = 60 * quarters_per_onset * np.exp(random.uniform(np.log(1.8), np.log(7)))
+    quarters_per_minute = (
+        60 * quarters_per_onset * np.exp(random.uniform(*np.log(ONSETS_PER_SECOND_RANGE)))
+    )
     beat_length = _choose_beat_length(first_row["timesig"], quarters_per_minute)
-    beats_per_minute = float(np.clip(quarters_per_minute / beat_length, 60, 180))
+    beats_per_minute = float(np.clip(quarters_per_minute / beat_length, *TEMPO_RANGE))
     beat_count = int(
         min(RENDER_SECONDS * beats_per_minute / 50, (onsets[-1] - origin) / beat_length)
     )

@@ -7,15 +7,15 @@ from partwise_training.harmony.evaluation import parse_analysis, score_estimate
 
 @pytest.fixture
 def audio_path(tmp_path):
-    (tmp_path / "song.beats").write_text("1\t1\n2\t2\n3\t3\n")
-    (tmp_path / "song.lab").write_text("0\t1\tN\n1\t4\tA#:7/3\n")
+    (tmp_path / "song.beats").write_text("6\t1\n7\t2\n8\t3\n")
+    (tmp_path / "song.lab").write_text("5\t6\tN\n6\t9\tA#:7/3\n")
     (tmp_path / "song.key").write_text("D# major\n")
     return tmp_path / "song.opus"
 
 
 def format_analysis(key, bass):
     chord = {"root": "Bb", "quality": "7", "bass": bass}
-    beats = [{"timeMs": 1000 * beat, "beatInBar": beat, **chord} for beat in (1, 2, 3)]
+    beats = [{"timeMs": 5000 + 1000 * beat, "beatInBar": beat, **chord} for beat in (1, 2, 3)]
     return json.dumps({"key": key, "beats": beats})
 
 

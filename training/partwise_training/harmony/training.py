@@ -6,6 +6,7 @@ from pathlib import Path
 import torch
 import torch.nn.functional as F
 from torch import Tensor
+from torch.nn.utils import clip_grad_norm_
 
 from partwise_training.averaging import WeightAverage
 from partwise_training.checkpoint import load_checkpoint, save_checkpoint
@@ -19,6 +20,7 @@ from partwise_training.schedule import get_learning_rate_factor
 LOSS_WEIGHTS = {"beat": 6.0, "downbeat": 1.0, "chord": 1.0, "bass": 0.4, "key": 0.5}
 LEARNING_RATE = 5e-3
 WEIGHT_DECAY = 0.1
+MAXIMUM_GRADIENT_NORM = 10.0
 REPORT_INTERVAL_SECONDS = 30
 
 
@@ -71,6 +73,7 @@ def train_network(
         losses = compute_losses(logits, batch)
         optimizer.zero_grad()
         torch.stack([LOSS_WEIGHTS[name] * loss for name, loss in losses.items()]).sum().backward()
+        clip_grad_norm_(network.parameters(), MAXIMUM_GRADIENT_NORM, error_if_nonfinite=True)
         optimizer.step()
         average.update()
 
