@@ -50,5 +50,5 @@ def separator():
     """An untrained model whose masks differ strongly between tracks."""
     torch.manual_seed(0)
     model = Separator(SMALL_TASK.tracks, SMALL_TASK.size)
-    torch.nn.init.normal_(model.network.output.weight, std=2.0)
+    torch.nn.init.normal_(model.network.bands.output.weight, std=2.0)
     return model.eval().requires_grad_(False)
