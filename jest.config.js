@@ -14,6 +14,8 @@ const baseProject = {
 
 module.exports = {
   testTimeout: 120000,
+  // A process retains memory from each test file, and slows down unless it is replaced.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     { ...baseProject, displayName: 'logic', testMatch: ['**/*.test.ts'] },
     {
