@@ -1,4 +1,4 @@
-import { limitAsync } from 'es-toolkit';
+import { createSerialQueue } from '../domain/serialQueue';
 import type { Database, SqlStatement, SqlValue } from '../services/database';
 import type { Table } from './table';
 
@@ -17,10 +17,7 @@ export interface Connection {
 
 /** Runs calls one at a time in call order, so that a read never sees half a transaction. */
 export function createConnection(database: Database): Connection {
-  const runExclusively = limitAsync(
-    <T>(operation: () => Promise<T>) => operation(),
-    1,
-  );
+  const { runExclusively } = createSerialQueue();
 
   return {
     async selectRecords(table, clauses = '', parameters = []) {

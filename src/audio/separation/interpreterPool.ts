@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { createSerialQueue, type SerialQueue } from '../../domain/serialQueue';
 import type { Model, ModelRuntime } from '../../services/modelRuntime';
 
 /** The most that one separation interpreter allocates. */
@@ -12,7 +12,7 @@ export const MAX_POOL_MEMORY_BYTES =
 export type ModelPath = string | null;
 
 interface InterpreterPool {
-  mutex: Mutex;
+  queue: SerialQueue;
   modelPath: ModelPath;
   interpreters: Model[];
 }
@@ -51,28 +51,25 @@ export async function runWithInterpreters(
     return pool.interpreters.slice(0, count);
   }
 
-  await pool.mutex.acquire();
-  try {
+  await pool.queue.runExclusively(async () => {
     if (pool.modelPath !== modelPath) {
       disposeInterpreters(pool);
       pool.modelPath = modelPath;
     }
     await operation(loadInterpreters);
-  } finally {
-    pool.mutex.release();
-  }
+  });
 }
 
 export function releaseIdleInterpreters(runtime: ModelRuntime): void {
   const pool = getPool(runtime);
-  if (!pool.mutex.isLocked) {
+  if (pool.queue.isIdle()) {
     disposeInterpreters(pool);
   }
 }
 
 function getPool(runtime: ModelRuntime): InterpreterPool {
   const pool = poolsByRuntime.get(runtime) ?? {
-    mutex: new Mutex(),
+    queue: createSerialQueue(),
     modelPath: null,
     interpreters: [],
   };
