@@ -3,12 +3,12 @@ import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { CHORD_MODE_OPTIONS } from '../../components/options';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIsNarrow } from '../../components/windowSize';
 import { getChordDisplay } from '../../music/chordDisplay';
 import { formatShortKey } from '../../music/keys';
 import { useProjectStore } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Row } from '../../theme/primitives';
-import { useIsNarrow } from '../Player/windowSize';
 import { ChordModeButton } from './ChordModeButton';
 
 /** The key, capo and names-or-numbers buttons. */

@@ -3,11 +3,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import styled from 'styled-components/native';
+import { useLayoutWidth } from '../../components/useLayoutWidth';
 import { isChordChange } from '../../music/beats';
 import { getChordDisplay } from '../../music/chordDisplay';
 import { useOpenProject } from '../../state/useOpenProject';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
-import { useLayoutWidth } from '../Player/useLayoutWidth';
 import { BEAT_CELL_HEIGHT, BeatCell, getBeatPhase } from './BeatCell';
 import type { ChartBeat } from './useChart';
 import { useCurrentBeat } from './useCurrentBeat';

@@ -1,28 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { Button, FillButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { formatPitch, formatSpeed } from '../../format/numbers';
+import { FillButton } from '../../components/Button';
+import { CollapsedSpeedAndPitch } from '../../components/playback/CollapsedSpeedAndPitch';
+import { TrainerStatus } from '../../components/playback/TrainerStatus';
+import { Transport } from '../../components/playback/Transport';
+import { useIsNarrow } from '../../components/windowSize';
 import { usePlaybackStore } from '../../state/StoresContext';
-import { useOpenProject } from '../../state/useOpenProject';
-import {
-  Column,
-  Fill,
-  NumericText,
-  Row,
-  SectionLabel,
-} from '../../theme/primitives';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/tokens';
+import { Column, Fill, Row, SectionLabel } from '../../theme/primitives';
+import { SCREEN_MARGIN } from '../../theme/tokens';
 import {
   PitchStepper,
   PlaybackSpeedSlider,
   SpeedPresets,
 } from '../SpeedAndPitch/SpeedAndPitchControls';
-import { TrainerStatus } from './TrainerStatus';
-import { Transport } from './Transport';
-import { useIsNarrow, useIsShort } from './windowSize';
+import { useIsShort } from './useIsShort';
 
 const ROUTE_BUTTONS = [
   { routeName: 'Loops', icon: 'bookmark-multiple-outline' },
@@ -83,66 +75,9 @@ function ExpandedSpeedAndPitch() {
   );
 }
 
-function CollapsedSpeedAndPitch() {
-  const navigation = useNavigation();
-  const repeatCount = usePlaybackStore(state => state.trainerRepeatCount);
-  const speedText = usePlaybackStore(state => formatSpeed(state.speed));
-  const pitchText = useOpenProject(project =>
-    formatPitch(project.pitchSemitones),
-  );
-  const openSheet = () => navigation.navigate('SpeedAndPitch');
-
-  if (repeatCount !== null) {
-    return (
-      <TrainerRow>
-        <Fill>
-          <TrainerStatus repeatCount={repeatCount} />
-        </Fill>
-        <Button
-          variant="link"
-          icon="tune-variant"
-          aria-label="Speed and pitch"
-          onPress={openSheet}
-        />
-      </TrainerRow>
-    );
-  }
-  return (
-    <SummaryFrame
-      aria-label={`Speed ${speedText}, pitch ${pitchText}`}
-      accessibilityHint="Changes speed and pitch"
-      onPress={openSheet}
-    >
-      <Row $gap={8}>
-        <SectionLabel>Speed</SectionLabel>
-        <NumericText $weight="semibold">{speedText}</NumericText>
-      </Row>
-      <Row $gap={8}>
-        <SectionLabel>Pitch</SectionLabel>
-        <NumericText $weight="semibold">{pitchText}</NumericText>
-      </Row>
-      <Icon name="tune-variant" color="accent" />
-    </SummaryFrame>
-  );
-}
-
 const Frame = styled(Column)`
   padding: 0 ${SCREEN_MARGIN}px;
   border-top-width: 1px;
   border-color: ${({ theme }) => theme.colors.border};
   background-color: ${({ theme }) => theme.colors.panel};
-`;
-
-/** The margin aligns the last icon with the one in `SummaryFrame`. */
-const TrainerRow = styled(Row)`
-  margin-right: -11px;
-`;
-
-const SummaryFrame = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  justify-content: space-between;
-  min-height: ${MIN_TOUCH_SIZE}px;
-  border-bottom-width: 1px;
-  border-color: ${({ theme }) => theme.colors.border};
 `;

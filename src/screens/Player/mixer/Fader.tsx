@@ -2,6 +2,8 @@ import { useRef, useState } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import { TrackIcon } from '../../../components/TrackIcon';
+import { useLayoutWidth } from '../../../components/useLayoutWidth';
+import { useIsNarrow } from '../../../components/windowSize';
 import { applyDetent, clampVolume, MAX_VOLUME } from '../../../domain/mix';
 import { TRACK_NAMES, type Track } from '../../../domain/tracks';
 import { formatPercent } from '../../../format/numbers';
@@ -10,8 +12,6 @@ import { applyOpacity, type ColorName } from '../../../theme/themes';
 import { MIN_TOUCH_SIZE, RADII } from '../../../theme/tokens';
 import { getAdjustableProps } from '../adjustableProps';
 import { useHorizontalDrag } from '../useHorizontalDrag';
-import { useLayoutWidth } from '../useLayoutWidth';
-import { useIsNarrow } from '../windowSize';
 
 const ACCESSIBILITY_STEP = 0.1;
 const THUMB_WIDTH = 3;

@@ -10,7 +10,7 @@ import { useOpenProject } from '../../../state/useOpenProject';
 import { Caption, Card, Column, Row, Text } from '../../../theme/primitives';
 import { getTint, type ColorName } from '../../../theme/themes';
 import { RADII } from '../../../theme/tokens';
-import { useIsShort } from '../windowSize';
+import { useIsShort } from '../useIsShort';
 import { TrackLevelRows } from './TrackLevelRows';
 
 /** Offers separation, then shows its progress or failure. A separated project has no card. */

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
+import { LevelBars } from '../../../components/LevelBars';
 import { TrackIcon } from '../../../components/TrackIcon';
+import { useLayoutWidth } from '../../../components/useLayoutWidth';
 import { BASE_TRACK_KINDS } from '../../../domain/tracks';
 import { TRACK_LEVEL_COUNT, type Job } from '../../../state/jobStore';
 import { useOpenProject } from '../../../state/useOpenProject';
 import { Column, Fill, Row } from '../../../theme/primitives';
-import { LevelBars } from '../LevelBars';
-import { useLayoutWidth } from '../useLayoutWidth';
 import { computeWaveformLevels } from '../waveformLevels';
 
 const ROW_HEIGHT = 20;

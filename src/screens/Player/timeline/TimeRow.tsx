@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import { Button } from '../../../components/Button';
+import { useIsNarrow } from '../../../components/windowSize';
 import {
   getActiveLoop,
   getLoopRange,
@@ -15,7 +16,6 @@ import { usePlaybackStore } from '../../../state/StoresContext';
 import { useLoopActions, useLoopState } from '../../../state/useLoops';
 import { useOpenProject } from '../../../state/useOpenProject';
 import { Caption, NumericText, Row } from '../../../theme/primitives';
-import { useIsNarrow } from '../windowSize';
 import type { GesturePreview } from './useWaveformGesture';
 import { MIN_VIEWPORT_DURATION_MS } from './viewport';
 

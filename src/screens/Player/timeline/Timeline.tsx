@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useLayoutWidth } from '../../../components/useLayoutWidth';
 import { getLoopRange } from '../../../domain/loops';
 import { RANGE_BOUNDARIES } from '../../../domain/selection';
 import { useProjectStore } from '../../../state/StoresContext';
 import { useLoopState } from '../../../state/useLoops';
 import { Column } from '../../../theme/primitives';
-import { useLayoutWidth } from '../useLayoutWidth';
-import { useIsShort } from '../windowSize';
+import { useIsShort } from '../useIsShort';
 import { RangeHandle } from './RangeHandle';
 import { SeekArea } from './SeekArea';
 import { TimeRow } from './TimeRow';

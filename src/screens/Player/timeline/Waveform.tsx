@@ -6,10 +6,10 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 import styled from 'styled-components/native';
+import { LevelBars } from '../../../components/LevelBars';
 import type { TimeRange } from '../../../domain/loops';
 import { usePlayheadMs } from '../../../state/usePlayheadMs';
 import { applyOpacity } from '../../../theme/themes';
-import { LevelBars } from '../LevelBars';
 import { computeWaveformLevels } from '../waveformLevels';
 import { convertTimeToFraction } from './viewport';
 import { WaveformMarkers } from './WaveformMarkers';

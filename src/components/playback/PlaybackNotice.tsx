@@ -1,8 +1,8 @@
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { UnreadableInputError } from '../../jobs/mixInputs';
 import { useJobStore, usePlaybackStore } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
 
 /** Says why playback stopped, or which audio file is missing. */
 export function PlaybackNotice() {

@@ -2,7 +2,7 @@ import { round } from 'es-toolkit';
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import type { ColorName } from '../../theme/themes';
+import type { ColorName } from '../theme/themes';
 
 /** The fraction of its slot that a bar fills. */
 const BAR_WIDTH_FRACTION = 0.58;

@@ -1,10 +1,10 @@
-import { Button } from '../../components/Button';
-import { ProgressBar } from '../../components/ProgressBar';
 import { countRepeatsToTarget } from '../../domain/speedTrainer';
 import { formatSpeed } from '../../format/numbers';
 import { usePlaybackStore } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Caption, Fill, NumericText, Row } from '../../theme/primitives';
+import { Button } from '../Button';
+import { ProgressBar } from '../ProgressBar';
 
 /** The running speed trainer's progress after `repeatCount` completed repeats. */
 export function TrainerStatus({ repeatCount }: { repeatCount: number }) {

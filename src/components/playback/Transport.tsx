@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
-import { Button, type ButtonProps } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
 import { getSelectionError } from '../../domain/loops';
 import { usePlaybackStore } from '../../state/StoresContext';
 import { useLoopActions } from '../../state/useLoops';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Row } from '../../theme/primitives';
+import { Button, type ButtonProps } from '../Button';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 
 const PLAY_BUTTON_SIZE = 58;
 
