@@ -8,6 +8,7 @@ import {
 } from '../domain/errors';
 import { createId } from '../domain/id';
 import { SEPARATION_FAILED } from '../jobs/separation/separationState';
+import { throttleProgress } from './throttleProgress';
 
 type JobKind = 'separation' | 'detailSplit' | 'analysis' | 'export';
 
@@ -67,7 +68,6 @@ export function createJobRunner(
     signal: AbortSignal,
     earlierJobs: readonly Job[],
   ): RunnerControl {
-    let publishedPercent = 0;
     let startedAt = Date.now();
     const aborted = new Promise(resolve =>
       signal.addEventListener('abort', resolve),
@@ -75,18 +75,13 @@ export function createJobRunner(
 
     return {
       signal,
-      onProgress(progress, trackLevels = {}) {
-        // An export reports thousands of blocks, and each update renders the screen.
-        const percent = Math.round(progress * 100);
-        if (percent !== publishedPercent) {
-          publishedPercent = percent;
-          updateJob(jobId, {
-            progress,
-            trackLevels,
-            remainingMs: estimateRemainingMs(Date.now() - startedAt, progress),
-          });
-        }
-      },
+      onProgress: throttleProgress((progress, trackLevels: TrackLevels = {}) =>
+        updateJob(jobId, {
+          progress,
+          trackLevels,
+          remainingMs: estimateRemainingMs(Date.now() - startedAt, progress),
+        }),
+      ),
       async waitForQueue() {
         await Promise.race([waitForJobs(earlierJobs), aborted]);
         throwIfAborted(signal);

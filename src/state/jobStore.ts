@@ -3,7 +3,6 @@ import { CancellationError, toUserError } from '../domain/errors';
 import type { ExportRequest } from '../domain/exportJob';
 import type { Project } from '../domain/project';
 import type { Track } from '../domain/tracks';
-import { deleteProject } from '../jobs/storage/deleteProject';
 import { exportAudio } from '../jobs/export/exportAudio';
 import { exportVideo } from '../jobs/export/exportVideo';
 import { importMedia } from '../jobs/import/importMedia';
@@ -12,12 +11,14 @@ import {
   INTERRUPTED_STATE,
   SEPARATED_STATE,
 } from '../jobs/separation/separationState';
+import { deleteProject } from '../jobs/storage/deleteProject';
 import type { PickedFile } from '../services/mediaPicker';
 import { deduplicateCall } from './deduplicateCall';
 import { createJobRunner, type Job } from './jobRunner';
 import { findProject } from './libraryStore';
 import { createModelJobs, type ModelJobStores } from './modelJobs';
 import type { SettingsState } from './settingsStore';
+import { throttleProgress } from './throttleProgress';
 
 export { TRACK_LEVEL_COUNT } from '../audio/separation/trackLevels';
 export { findJob, isJobActive, type Job } from './jobRunner';
@@ -140,10 +141,14 @@ export function createJobStore(
         );
       },
 
-      importFile: (file, control) =>
+      importFile: (file, { signal, onProgress }) =>
         deduplicateCall(importsByPath, file.path, async () => {
           try {
             const { chordMode } = settings.getState();
+            const control = {
+              signal,
+              onProgress: throttleProgress(onProgress),
+            };
             const imported = await importMedia(context, file, control, {
               chordMode,
             });

@@ -3,10 +3,11 @@ import { createStore } from 'zustand';
 import type { DetailModel } from '../domain/detailModel';
 import { CancellationError, toUserError, UserError } from '../domain/errors';
 import type { SplittableKind } from '../domain/tracks';
+import type { JobContext } from '../jobs/job';
 import { deleteModelFile, refreshManifest } from '../jobs/models/detailModels';
 import { downloadModel } from '../jobs/models/downloadModel';
 import { detectFullDisk } from '../jobs/storage/freeSpace';
-import type { JobContext } from '../jobs/job';
+import { throttleProgress } from './throttleProgress';
 
 export interface Download {
   progress: number;
@@ -100,7 +101,7 @@ export async function loadModelStore(context: JobContext) {
       try {
         await downloadModel(context, modelId, {
           signal: controller.signal,
-          onProgress,
+          onProgress: throttleProgress(onProgress),
         });
         set({ manifestStatus: 'ready', manifestError: null });
         await endDownload(modelId, null);
