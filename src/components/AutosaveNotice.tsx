@@ -1,15 +1,21 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { useAutosaveStore } from '../state/StoresContext';
+import { useAutosaveStore, useSettingsStore } from '../state/StoresContext';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
-/** Shown below every screen while the latest changes could not be stored. */
+/** Shown below every screen while the latest edits or settings could not be stored. */
 export function AutosaveNotice() {
-  const { hasFailed, flushEdits } = useAutosaveStore(state => state);
+  const autosave = useAutosaveStore(state => state);
+  const settings = useSettingsStore(state => state);
   const insets = useSafeAreaInsets();
-  if (!hasFailed) {
+  if (!autosave.hasFailed && !settings.hasSaveFailed) {
     return null;
+  }
+
+  function retryWrites() {
+    autosave.flushEdits();
+    settings.saveSettings();
   }
 
   return (
@@ -18,7 +24,7 @@ export function AutosaveNotice() {
         message="Your latest changes aren’t saved"
         detail="Free some storage on this phone, then try again."
       >
-        <Button icon="refresh" label="Retry" onPress={flushEdits} />
+        <Button icon="refresh" label="Retry" onPress={retryWrites} />
       </Notice>
     </Frame>
   );

@@ -29,6 +29,22 @@ test('the theme is kept after a restart', async () => {
   });
 });
 
+test('a setting that failed to save is stored by Retry', async () => {
+  jest
+    .spyOn(services.settingsStorage, 'setItem')
+    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await openSettings();
+  await pressControl('radio', 'Light');
+  await screen.findByText('Your latest changes aren’t saved');
+
+  await pressButton('Retry');
+
+  expect(await services.settingsStorage.getItem('settings')).toContain(
+    '"theme":"light"',
+  );
+  expect(screen.queryByText('Your latest changes aren’t saved')).toBeNull();
+});
+
 test('the default export format is preselected in the Export sheet', async () => {
   await seedSeparatedProject(services);
   await openSettings();
