@@ -1,7 +1,7 @@
-import { limitAsync } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import { toUserError, type UserError } from '../domain/errors';
 import { MAX_DURATION_MS, type Project } from '../domain/project';
+import { createSerialQueue } from '../domain/serialQueue';
 import { formatDateTime } from '../format/dates';
 import { RECORDINGS_URI, resolveUri } from '../jobs/storage/projectFiles';
 import { discardPath, listEntries } from '../jobs/storage/storedFiles';
@@ -11,7 +11,7 @@ import type { JobState } from './jobStore';
 
 const CLOCK_INTERVAL_MS = 200;
 
-export type StopReason = 'user' | 'interruption' | 'durationLimit' | 'appExit';
+export type StopReason = 'user' | 'interruption' | 'durationLimit';
 
 interface Take {
   status:
@@ -23,8 +23,8 @@ interface Take {
     | 'saving';
   /** Set once the take has stopped. */
   filePath: string | null;
+  elapsedMs: number;
   /** Null for a take that the previous run of the app left unsaved. */
-  elapsedMs: number | null;
   stopReason: StopReason | null;
   saveProgress: number;
   error: UserError | null;
@@ -59,10 +59,7 @@ export async function loadTakeStore(
   jobs: StoreApi<JobState>,
 ) {
   const outputDirectory = resolveUri(fileSystem, RECORDINGS_URI);
-  const runExclusively = limitAsync(
-    <T>(operation: () => Promise<T>) => operation(),
-    1,
-  );
+  const { runExclusively } = createSerialQueue();
   let activeRecorder: Recorder | undefined;
   let clockTimer: ReturnType<typeof setInterval> | undefined;
 
@@ -88,14 +85,14 @@ export async function loadTakeStore(
   }
 
   /** Looks for a file whose path the recorder did not report. */
-  async function recoverTake(fields: Partial<Take>): Promise<void> {
+  async function recoverTake(stopReason: StopReason | null): Promise<void> {
     const entries = await listEntries(fileSystem, outputDirectory).catch(
       () => [],
     );
     const file = entries.find(({ sizeBytes }) => sizeBytes > 0);
     setState(
       file
-        ? { ...fields, status: 'stopped', filePath: file.path }
+        ? { status: 'stopped', filePath: file.path, stopReason }
         : { status: 'ready', elapsedMs: 0 },
     );
   }
@@ -143,7 +140,7 @@ export async function loadTakeStore(
           'Storage may be full.',
         ),
       });
-      await recoverTake({ stopReason });
+      await recoverTake(stopReason);
     }
   }
 
@@ -183,6 +180,6 @@ export async function loadTakeStore(
     setState(NO_TAKE);
   }
 
-  await recoverTake({ stopReason: 'appExit', elapsedMs: null });
+  await recoverTake(null);
   return store;
 }

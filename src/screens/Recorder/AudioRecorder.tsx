@@ -32,7 +32,7 @@ export function AudioRecorder() {
   }
 
   return (
-    <RecorderLayout canStart onStart={startAudioTake}>
+    <RecorderLayout onStart={startAudioTake}>
       <Display $gap={24}>
         <Column>
           <ElapsedTime

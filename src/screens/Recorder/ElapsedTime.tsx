@@ -4,9 +4,7 @@ import { useTakeStore } from '../../state/StoresContext';
 import { NumericText } from '../../theme/primitives';
 
 export function ElapsedTime(textProps: ComponentProps<typeof NumericText>) {
-  const text = useTakeStore(({ elapsedMs }) =>
-    elapsedMs === null ? '–:––' : formatTime(elapsedMs),
-  );
+  const text = useTakeStore(({ elapsedMs }) => formatTime(elapsedMs));
   return (
     <NumericText role="timer" $weight="light" {...textProps}>
       {text}

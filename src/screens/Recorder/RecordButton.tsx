@@ -4,7 +4,7 @@ import { Touchable } from '../../components/Touchable';
 interface RecordButtonProps {
   isRecording: boolean;
   disabled: boolean;
-  onPress(): void;
+  onPress?(): void;
 }
 
 export function RecordButton({

@@ -27,16 +27,18 @@ interface DiscardRequest {
 }
 
 interface RecorderLayoutProps {
-  canStart: boolean;
-  onStart(): void;
-  /** The level display or the camera preview. */
+  /** Without it, the record button is disabled. */
+  onStart?(): void;
+  /** Called once Retake has discarded the take. */
+  onRetake?(): void;
+  /** Fills the space above the controls. */
   children: ReactNode;
 }
 
 /** The parts that audio and video recording share: header, controls, and leaving the screen. */
 export function RecorderLayout({
-  canStart,
   onStart,
+  onRetake,
   children,
 }: RecorderLayoutProps) {
   const navigation = useNavigation();
@@ -80,6 +82,8 @@ export function RecorderLayout({
     if (exitAction) {
       await waitForDialogDismissal();
       navigation.dispatch(exitAction);
+    } else {
+      onRetake?.();
     }
   }
 
@@ -98,7 +102,7 @@ export function RecorderLayout({
           ) : (
             <RecordButton
               isRecording={isRecording}
-              disabled={hasTake ? !isRecording : !canStart}
+              disabled={hasTake ? !isRecording : !onStart}
               onPress={isRecording ? () => stopTake('user') : onStart}
             />
           )}

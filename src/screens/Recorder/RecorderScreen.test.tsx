@@ -120,20 +120,38 @@ test('a failed save keeps the take for a retry', async () => {
   expect(await saveTake()).toHaveLength(1);
 });
 
-test('the Library offers an unsaved take after a restart', async () => {
-  const { unmount } = await startTake();
-  await pressButton('Stop recording');
-  await screen.findByRole('button', { name: 'Save' });
-  unmount();
-  ({ services, repository } = await createTestContext(
-    await services.restartApp(),
-  ));
-  await renderApp(services);
+describe('after a restart with an unsaved take', () => {
+  beforeEach(async () => {
+    const { unmount } = await startTake();
+    await pressButton('Stop recording');
+    await screen.findByRole('button', { name: 'Save' });
+    unmount();
+    ({ services, repository } = await createTestContext(
+      await services.restartApp(),
+    ));
+    await renderApp(services);
+  });
 
-  await pressButton('Save or discard it');
+  test('the take is saved without the microphone permission', async () => {
+    services.permissions.statuses.microphone = 'denied';
 
-  await screen.findByText('You have an unsaved take');
-  expect(await saveTake()).toHaveLength(1);
+    await pressButton('Save or discard it');
+
+    await screen.findByText('You have an unsaved take');
+    expect(await saveTake()).toHaveLength(1);
+  });
+
+  test('Retake opens the recorder that was chosen', async () => {
+    await pressButton('Add a song');
+    await pressButton('Record Video');
+
+    await pressButton('Retake');
+    await pressButton('Discard');
+
+    expect(
+      await screen.findByRole('button', { name: 'Flip to front camera' }),
+    ).toBeEnabled();
+  });
 });
 
 test('Cancel deletes the take after confirmation', async () => {

@@ -14,10 +14,6 @@ const STOP_NOTICES: Record<
     message: 'You reached the 20-minute limit',
     detail: 'The whole take is kept.',
   },
-  appExit: {
-    message: 'You have an unsaved take',
-    detail: 'Partwise closed before it was saved.',
-  },
 };
 
 /** Explains a failure, or a stop that the user did not ask for. */

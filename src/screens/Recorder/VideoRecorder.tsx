@@ -25,6 +25,12 @@ export function VideoRecorder() {
   >('starting');
   const otherPosition = position === 'back' ? 'front' : 'back';
 
+  function startVideoTake() {
+    if (cameraRef.current) {
+      startTake(cameraRef.current);
+    }
+  }
+
   function switchCamera() {
     setCameraStatus('starting');
     setPosition(otherPosition);
@@ -32,8 +38,7 @@ export function VideoRecorder() {
 
   return (
     <RecorderLayout
-      canStart={cameraStatus === 'ready'}
-      onStart={() => cameraRef.current && startTake(cameraRef.current)}
+      onStart={cameraStatus === 'ready' ? startVideoTake : undefined}
     >
       <Preview>
         <CameraView
