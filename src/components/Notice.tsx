@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import styled from 'styled-components/native';
 import { Caption, Column, Fill, Row, Text } from '../theme/primitives';
 import { RADII } from '../theme/tokens';
@@ -16,6 +17,7 @@ type NoticeColor = keyof typeof ICON_NAMES;
 interface NoticeProps {
   message: string;
   detail?: string;
+  /** `accent` marks standing advice, which screen readers do not announce. */
   color?: NoticeColor;
   icon?: IconName;
   /** The buttons that resolve the notice. */
@@ -30,9 +32,16 @@ export function Notice({
   icon,
   children,
 }: NoticeProps) {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (color !== 'accent') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [color, message]);
+
   return (
     <Frame $gap={12} $color={color}>
-      <Row $gap={12} role="alert" aria-live="polite" accessible>
+      <Row $gap={12} role="alert" accessible>
         <Icon name={icon ?? ICON_NAMES[color]} color={color} />
         <Fill $gap={2}>
           <Text $weight="medium">{message}</Text>

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+import { AccessibilityInfo } from 'react-native';
 import styled from 'styled-components/native';
 import { NumericText, Row } from '../theme/primitives';
 import { Button } from './Button';
@@ -22,6 +24,12 @@ export function Stepper({
   formatValue = String,
   onChange,
 }: StepperProps) {
+  function stepValue(direction: 1 | -1) {
+    const nextValue = clamp(value + direction * step, min, max);
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+  }
+
   return (
     <Row $gap={4}>
       <Button
@@ -29,12 +37,11 @@ export function Stepper({
         icon="minus"
         aria-label={`Decrease ${name}`}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(value - step, min))}
+        onPress={() => stepValue(-1)}
       />
       <Value
         $weight="semibold"
         $align="center"
-        aria-live="polite"
         aria-label={`${name} ${formatValue(value)}`}
       >
         {formatValue(value)}
@@ -44,7 +51,7 @@ export function Stepper({
         icon="plus"
         aria-label={`Increase ${name}`}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(value + step, max))}
+        onPress={() => stepValue(1)}
       />
     </Row>
   );
