@@ -44,6 +44,7 @@ export type ButtonProps = Omit<TouchableProps, 'children'> &
     isLarge?: boolean;
     iconColor?: ColorName;
     iconSize?: number;
+    trailingIcon?: IconName;
   };
 
 export function Button({
@@ -53,6 +54,7 @@ export function Button({
   isLarge = false,
   iconColor,
   iconSize,
+  trailingIcon,
   ...touchableProps
 }: ButtonProps) {
   const colors = VARIANTS[variant];
@@ -75,6 +77,9 @@ export function Button({
         >
           {label}
         </Label>
+      )}
+      {trailingIcon && (
+        <Icon name={trailingIcon} color={colors.content} size={18} />
       )}
     </Frame>
   );

@@ -33,6 +33,14 @@ export function getLoopRange(
   return getActiveLoop(project, loops) ?? project.selection;
 }
 
+/** Returns the A/B range while looping is on, or else null. */
+export function getRepeatingRange(
+  project: Pick<Project, 'activeLoopId' | 'selection' | 'loopEnabled'>,
+  loops: readonly LoopSegment[],
+): TimeRange | null {
+  return project.loopEnabled ? getLoopRange(project, loops) : null;
+}
+
 /** Returns the repeating loop if it has a speed override. */
 export function getOverridingLoop(
   project: Pick<Project, 'activeLoopId' | 'loopEnabled'>,

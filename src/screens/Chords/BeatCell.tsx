@@ -6,7 +6,7 @@ import { formatTime } from '../../format/time';
 import { formatChord, type ChordDisplay } from '../../music/chordDisplay';
 import { useStores } from '../../state/StoresContext';
 import { Text } from '../../theme/primitives';
-import type { ColorName } from '../../theme/themes';
+import { applyOpacity, getTint, type ColorName } from '../../theme/themes';
 import { FONT_SIZES, RADII } from '../../theme/tokens';
 import type { ChartBeat } from './useChart';
 
@@ -37,6 +37,8 @@ interface BeatCellProps {
   display: ChordDisplay;
   phase: BeatPhase;
   isChordChange: boolean;
+  /** Whether the beat is inside the A/B range that repeats. */
+  isLooped?: boolean;
 }
 
 /** One beat. It names its chord where the chord starts, and while it is heard. */
@@ -45,6 +47,7 @@ export const BeatCell = memo(function BeatCellView({
   display,
   phase,
   isChordChange,
+  isLooped = false,
 }: BeatCellProps) {
   const navigation = useNavigation();
   const { playback } = useStores();
@@ -60,12 +63,14 @@ export const BeatCell = memo(function BeatCellView({
         beat.beatInBar
       }, ${formatTime(beat.timeMs)}`}
       aria-selected={phase === 'current'}
+      accessibilityHint={isLooped ? 'In the loop' : undefined}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={openEditor}
       onPress={() => playback.getState().seekTo(beat.timeMs)}
       onLongPress={openEditor}
     >
       <Tile $isCurrent={phase === 'current'}>
+        {isLooped && <LoopMark />}
         {isChordChange || phase === 'current' ? (
           <>
             <SymbolText $color={color} $size={getSymbolSize(symbol)}>
@@ -114,6 +119,18 @@ const SymbolText = styled(Text).attrs({
   allowFontScaling: false,
 })`
   margin: -1px -8px;
+`;
+
+const LoopMark = styled.View`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  border-width: 1px;
+  border-radius: ${RADII.badge}px;
+  border-color: ${({ theme }) => applyOpacity(theme.colors.accent, 0.6)};
+  background-color: ${({ theme }) => getTint(theme, 'accent')};
 `;
 
 const RepeatDot = styled.View`

@@ -2,8 +2,10 @@ import { chunk, clamp } from 'es-toolkit';
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { getRepeatingRange } from '../../domain/loops';
 import { getBeatsPerBar, groupIntoBars } from '../../music/beats';
 import { getChordDisplay } from '../../music/chordDisplay';
+import { useLoopState } from '../../state/useLoops';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Caption } from '../../theme/primitives';
 import { SCREEN_MARGIN } from '../../theme/tokens';
@@ -20,8 +22,9 @@ interface BeatGridProps {
 
 /** Every bar of the song, scrolled so that the current row is second from the top. */
 export function BeatGrid({ beats, currentIndex }: BeatGridProps) {
-  // Deferred, because a new display renders every cell again.
+  // Deferred, because a change of either can render every cell again.
   const display = useDeferredValue(useOpenProject(getChordDisplay));
+  const repeatingRange = useDeferredValue(useLoopState(getRepeatingRange));
   const beatsPerBar = useMemo(() => getBeatsPerBar(beats), [beats]);
   const barsPerRow = getBarsPerRow(useWindowDimensions().width, beatsPerBar);
   const rows = useMemo(
@@ -52,6 +55,7 @@ export function BeatGrid({ beats, currentIndex }: BeatGridProps) {
         barsPerRow={barsPerRow}
         beatsPerBar={beatsPerBar}
         display={display}
+        repeatingRange={repeatingRange}
         // Clamped, so that a beat renders only the row that contains it.
         currentIndex={clamp(currentIndex, startIndex - 1, endIndex)}
       />

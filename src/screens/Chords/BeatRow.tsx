@@ -1,6 +1,8 @@
 import { range } from 'es-toolkit';
 import { memo } from 'react';
 import styled from 'styled-components/native';
+import type { TimeRange } from '../../domain/loops';
+import { containsTime } from '../../domain/selection';
 import { isChordChange } from '../../music/beats';
 import type { ChordDisplay } from '../../music/chordDisplay';
 import { Fill, Row } from '../../theme/primitives';
@@ -25,6 +27,7 @@ interface BeatRowProps {
   beatsPerBar: number;
   display: ChordDisplay;
   currentIndex: number;
+  repeatingRange: TimeRange | null;
 }
 
 /** One row of the grid. A missing bar or beat leaves its space empty. */
@@ -34,6 +37,7 @@ export const BeatRow = memo(function BeatRowView({
   beatsPerBar,
   display,
   currentIndex,
+  repeatingRange,
 }: BeatRowProps) {
   function renderBar(bar: readonly ChartBeat[] = []) {
     return range(1, beatsPerBar + 1).map(beatInBar => {
@@ -47,6 +51,10 @@ export const BeatRow = memo(function BeatRowView({
           display={display}
           phase={getBeatPhase(bar[index].beatIndex, currentIndex)}
           isChordChange={isChordChange(bar, index)}
+          isLooped={
+            repeatingRange !== null &&
+            containsTime(repeatingRange, bar[index].timeMs)
+          }
         />
       );
     });

@@ -24,6 +24,7 @@ export function ChordControls() {
     <Row $gap={8}>
       <KeyButton
         variant="neutral"
+        trailingIcon="chevron-down"
         label={
           displayKey === null ? 'Set key' : `Key ${formatShortKey(displayKey)}`
         }
@@ -50,5 +51,6 @@ export function ChordControls() {
 
 const KeyButton = styled(Button)`
   flex: 1;
-  padding: 0 4px;
+  gap: 0;
+  padding: 0 0 0 4px;
 `;

@@ -99,6 +99,30 @@ test('tapping a beat makes its chord the current one', async () => {
   expect(await screen.findByLabelText('Now: G')).toBeVisible();
 });
 
+test('the grid marks the beats of the loop that repeats', async () => {
+  await openChords({
+    selection: { startMs: 1500, endMs: 2500 },
+    loopEnabled: true,
+  });
+
+  const loopedBeats = await screen.findAllByHintText('In the loop');
+
+  expect(loopedBeats).toHaveLength(2);
+  expect(loopedBeats[0]).toHaveAccessibleName('C, beat 4, 0:01');
+});
+
+test('the speed can be changed beside the chart', async () => {
+  await openChords();
+
+  await pressButton('Speed 1.00×, pitch 0');
+  await pressControl('radio', '0.5×');
+  await pressButton('Close');
+
+  expect(
+    await screen.findByRole('button', { name: 'Speed 0.50×, pitch 0' }),
+  ).toBeVisible();
+});
+
 test('a corrected chord survives a new analysis and a restart', async () => {
   const { services, repository, project, unmount } = await openChords();
   await correctSecondBarToEMinor();

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { CollapsedSpeedAndPitch } from '../../components/playback/CollapsedSpeedAndPitch';
 import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
 import { Transport } from '../../components/playback/Transport';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -75,7 +76,8 @@ export function ChordsScreen() {
         {showsChart && !isWindowShort && <MatchPitchSwitch />}
       </Controls>
       {showsChart ? <ChordChart beats={beats} /> : <AnalysisState />}
-      <TransportPanel style={{ paddingBottom: Math.max(insets.bottom, 12) }}>
+      <TransportPanel style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
+        <CollapsedSpeedAndPitch />
         <Transport />
       </TransportPanel>
     </Screen>
@@ -102,7 +104,8 @@ const Controls = styled.View`
 `;
 
 const TransportPanel = styled.View`
-  padding: 12px ${SCREEN_MARGIN}px;
+  gap: 6px;
+  padding: 0 ${SCREEN_MARGIN}px;
   border-top-width: 1px;
   border-top-color: ${({ theme }) => theme.colors.border};
   background-color: ${({ theme }) => theme.colors.panel};

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { useEffect, useState } from 'react';
-import { getLoopRange, type TimeRange } from '../../../domain/loops';
+import { getRepeatingRange, type TimeRange } from '../../../domain/loops';
 import { useStores } from '../../../state/StoresContext';
 import { useLoopState } from '../../../state/useLoops';
 import { useOpenProject } from '../../../state/useOpenProject';
@@ -10,9 +10,7 @@ import { followPlayhead, zoomViewport, type ViewportAnchor } from './viewport';
 export function useViewport(isFollowing: boolean) {
   const { playback } = useStores();
   const durationMs = useOpenProject(project => project.durationMs);
-  const repeatingRange = useLoopState((project, loops) =>
-    project.loopEnabled ? getLoopRange(project, loops) : null,
-  );
+  const repeatingRange = useLoopState(getRepeatingRange);
   const [viewport, setViewport] = useState<TimeRange>({
     startMs: 0,
     endMs: durationMs,
