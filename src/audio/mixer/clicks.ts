@@ -1,6 +1,7 @@
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 import type { Beat } from '../../domain/chords';
 import { CHANNEL_COUNT, convertMsToFrames, SAMPLE_RATE } from '../pcm';
+import { SUM_FULL_SCALE } from './sumTracks';
 
 /** The time stretcher repeats an impulse at low speeds, but only lengthens a tone this long. */
 export const CLICK_FRAME_COUNT = convertMsToFrames(50);
@@ -31,7 +32,7 @@ export function findClickIndex(
 
 /** Adds the clicks that overlap `sum`, an interleaved block that begins at `startFrame`. */
 export function addClicks(
-  sum: Float32Array,
+  sum: Int32Array,
   startFrame: number,
   clicks: readonly Click[],
 ): void {
@@ -51,11 +52,11 @@ export function addClicks(
   }
 }
 
-function synthesizeClick(frequencyHz: number, amplitude: number): Float32Array {
-  return Float32Array.from({ length: CLICK_FRAME_COUNT }, (_, frame) => {
+function synthesizeClick(frequencyHz: number, amplitude: number): Int32Array {
+  return Int32Array.from({ length: CLICK_FRAME_COUNT }, (_, frame) => {
     const attack = Math.min(frame / ATTACK_FRAME_COUNT, 1);
     const decay = (1 - frame / CLICK_FRAME_COUNT) ** 2;
     const phase = (2 * Math.PI * frequencyHz * frame) / SAMPLE_RATE;
-    return amplitude * attack * decay * Math.sin(phase);
+    return SUM_FULL_SCALE * amplitude * attack * decay * Math.sin(phase);
   });
 }

@@ -1,4 +1,4 @@
-import { range, sum } from 'es-toolkit';
+import { range, sum, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import {
   concatenateSignals,
@@ -15,7 +15,8 @@ import {
   measureToneLevel,
   sliceSignal,
 } from '../../../dev/testing/signals';
-import { convertMsToFrames, quantizeSamples } from '../pcm';
+import { MAX_VOLUME } from '../../domain/mix';
+import { convertMsToFrames, INT16_FULL_SCALE, quantizeSamples } from '../pcm';
 import { CROSSFADE_FRAME_COUNT, renderBlock } from './mixer';
 
 const BLOCK_FRAME_COUNT = 1000;
@@ -46,7 +47,7 @@ function renderMix(mix, durationMs) {
 
 const createConstant = value => new Float32Array(5000).fill(value);
 
-test.each([1, 2, 3, 6, 13])(
+test.each([1, 2, 3, 6, 7, 13])(
   '%i tracks sum with their gains in each channel',
   async trackCount => {
     const gains = range(trackCount).map(index => (index + 1) / 10);
@@ -66,6 +67,56 @@ test.each([1, 2, 3, 6, 13])(
     expect(samples.right[5]).toBeCloseTo(-sum(gains) / 32, 6);
   },
 );
+
+test('up to 13 different tracks sum exactly at any whole percentages', () => {
+  // The samples are small enough to leave the limiter inactive.
+  const trackArbitrary = fc.record({
+    sample: fc.integer({ min: -1600, max: 1600 }),
+    percent: fc.nat(150),
+  });
+
+  return fc.assert(
+    fc.asyncProperty(
+      fc.array(trackArbitrary, { maxLength: 13, size: 'max' }),
+      async inputs => {
+        const tracks = inputs.map(({ sample, percent }) => ({
+          reader: createSignalReader(createConstant(sample / INT16_FULL_SCALE)),
+          gain: percent / 100,
+        }));
+        const weightedSum = sumBy(
+          inputs,
+          ({ sample, percent }) => sample * percent,
+        );
+
+        const [output] = await renderMix({ tracks, clicks: [] }, 1);
+
+        expect(output).toBe(Math.fround(weightedSum / 100 / INT16_FULL_SCALE));
+      },
+    ),
+  );
+});
+
+test('13 full-scale tracks at the highest volume do not overflow', async () => {
+  const track = {
+    reader: createSignalReader(createConstant(-1)),
+    gain: MAX_VOLUME,
+  };
+
+  const [output] = await renderMix(
+    { tracks: Array(13).fill(track), clicks: [] },
+    1,
+  );
+
+  expect(output).toBe(-1);
+});
+
+test('more than 13 audible tracks are refused', async () => {
+  const track = { reader: createSignalReader(createConstant(0)), gain: 1 };
+
+  await expect(
+    renderMix({ tracks: Array(14).fill(track), clicks: [] }, 1),
+  ).rejects.toThrow('tracks has 14 audible entries, expected at most 13');
+});
 
 test('a track with gain 0 is not read', async () => {
   const reader = { readFrames: jest.fn() };
