@@ -27,6 +27,24 @@ test('quantizing restores and interleaves 16-bit values exactly', () => {
   expect([...quantizeSamples({ left, right })]).toEqual([-32768, 32767, 1, -1]);
 });
 
+test('quantizing rounds to the nearest value, and a tie upwards', () => {
+  const left = Float32Array.of(
+    -32767.75,
+    -1.75,
+    -1.5,
+    -0.25,
+    0.5,
+    1.25,
+    32766.5,
+  ).map(value => value / INT16_FULL_SCALE);
+
+  const samples = quantizeSamples({ left, right: left });
+
+  expect([...samples].filter((_, index) => index % 2 === 0)).toEqual([
+    -32768, -2, -1, 0, 1, 1, 32767,
+  ]);
+});
+
 test('quantizing clips instead of wrapping around', () => {
   const samples = { left: Float32Array.of(1), right: Float32Array.of(-1.5) };
 

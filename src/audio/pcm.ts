@@ -65,15 +65,26 @@ export function copyStereoSamples(
 
 /** Rounds to interleaved 16-bit samples, and clips those beyond full scale. */
 export function quantizeSamples({ left, right }: StereoSamples): Int16Array {
-  const { round } = Math;
   const output = new Int16Array(left.length * CHANNEL_COUNT);
-  [left, right].forEach((channel, channelIndex) => {
-    const frameCount = channel.length;
-    for (let frame = 0; frame < frameCount; frame++) {
-      const value = round(channel[frame] * INT16_FULL_SCALE);
-      output[frame * CHANNEL_COUNT + channelIndex] =
-        value > 32767 ? 32767 : value < -32768 ? -32768 : value;
-    }
-  });
+  quantizeChannel(left, output);
+  quantizeChannel(right, output.subarray(1));
   return output;
+}
+
+/** Writes the even indices of `output`. */
+function quantizeChannel(channel: Float32Array, output: Int16Array): void {
+  const scale = INT16_FULL_SCALE;
+  const maxSample = 32767 / scale;
+  // The store truncates the positive value and wraps it, which rounds without a call.
+  const roundingOffset = 2 ** 16 + 0.5;
+  const frameCount = channel.length;
+  for (let frame = 0; frame < frameCount; frame++) {
+    const sample = channel[frame];
+    output[frame * 2] =
+      sample > maxSample
+        ? 32767
+        : sample < -1
+        ? -32768
+        : roundingOffset + scale * sample;
+  }
 }
