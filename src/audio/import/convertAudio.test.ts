@@ -5,7 +5,11 @@ import {
   measureToneLevel,
   sliceSignal,
 } from '../../../dev/testing';
-import { measureErrorDb } from '../../../dev/testing/audio';
+import {
+  measureErrorDb,
+  measureMaxDifference,
+  measurePeak,
+} from '../../../dev/testing/audio';
 import { INT16_FULL_SCALE, SAMPLE_RATE } from '../pcm';
 import { createAudioConverter } from './convertAudio';
 
@@ -59,17 +63,53 @@ test.each([
 ])(
   'from %d Hz, a %d Hz sine has an error below -55 dB',
   (sampleRate, frequency) => {
-    const { left } = convertChannels(
+    const expected = trimEdges(createSine({ frequency }));
+
+    const { left, right } = convertChannels(
       [createSine({ frequency, sampleRate })],
       sampleRate,
     );
 
     expect(left).toHaveLength(SAMPLE_RATE);
-    expect(
-      measureErrorDb(trimEdges(left), trimEdges(createSine({ frequency }))),
-    ).toBeLessThan(-55);
+    expect(measureErrorDb(trimEdges(left), expected)).toBeLessThan(-55);
+    expect(measureErrorDb(trimEdges(right), expected)).toBeLessThan(-55);
   },
 );
+
+test.each([8000, 48000, 384000])(
+  'from %d Hz, a full-scale channel leaves the other silent',
+  sampleRate => {
+    const sine = createSine({ amplitude: 1, sampleRate });
+    const silence = new Float32Array(sine.length);
+
+    expect(
+      measurePeak(convertChannels([sine, silence], sampleRate).right),
+    ).toBe(0);
+    expect(measurePeak(convertChannels([silence, sine], sampleRate).left)).toBe(
+      0,
+    );
+  },
+);
+
+test('resampled mono differs between the channels only by rounding', () => {
+  const sine = createSine({ amplitude: 1, sampleRate: 48000 });
+
+  const { left, right } = convertChannels([sine], 48000);
+
+  expect(measureMaxDifference(left, right)).toBeLessThanOrEqual(
+    1 / INT16_FULL_SCALE,
+  );
+});
+
+test.each([1.4, 100])('resampling clips samples of magnitude %d', magnitude => {
+  const channels = [magnitude, -magnitude].map(sample =>
+    new Float32Array(200).fill(sample),
+  );
+
+  const { left, right } = convertChannels(channels, 48000);
+
+  expect([left[100], right[100]]).toEqual([32767 / 32768, -1]);
+});
 
 test('ultrasound does not alias into the audible band', () => {
   const ultrasound = createSine({ frequency: 35000, sampleRate: 96000 });

@@ -1,14 +1,12 @@
 import type { DecodedAudio } from '../../services/audioDecoder';
-import { CHANNEL_COUNT, quantizeSamples, SAMPLE_RATE } from '../pcm';
+import { CHANNEL_COUNT, SAMPLE_RATE } from '../pcm';
 import { FRAMES_PER_PEAK } from '../peaks';
 import { downmixChannels } from './downmix';
 import { createResampler } from './resampler';
 
-/** Array accesses per block: about 15 ms without a JIT. */
-const BLOCK_COST = 600_000;
-/** Array accesses, or their equivalent in time, per sample. */
-const QUANTIZE_COST = 6;
-const DOWNMIX_COST = 4;
+/** Filter taps, or their equivalent in time, per block: about 12 ms without a JIT. */
+const BLOCK_COST = 250_000;
+const DOWNMIX_COST_PER_SAMPLE = 3;
 
 /** Converts decoded audio to 44.1 kHz stereo 16-bit PCM, one block at a time. */
 export interface AudioConverter {
@@ -26,9 +24,9 @@ export function createAudioConverter({
   const rateRatio = sampleRate / SAMPLE_RATE;
   const frameCount = Math.max(Math.round(channels[0].length / rateRatio), 1);
   const frameCost =
-    CHANNEL_COUNT * (resampler.sampleCost + QUANTIZE_COST) +
+    resampler.frameCost +
     (channels.length > CHANNEL_COUNT
-      ? channels.length * rateRatio * DOWNMIX_COST
+      ? channels.length * rateRatio * DOWNMIX_COST_PER_SAMPLE
       : 0);
   const framesPerBlock =
     Math.ceil(BLOCK_COST / frameCost / FRAMES_PER_PEAK) * FRAMES_PER_PEAK;
@@ -44,10 +42,12 @@ export function createAudioConverter({
       const inputs = channels.map(channel =>
         sliceWithPadding(channel, inputRange.startFrame, inputRange.frameCount),
       );
-      const [left, right = left] = downmixChannels(inputs).map(input =>
-        resampler.resampleRange(input, startFrame, blockFrameCount),
+      const [left, right = left] = downmixChannels(inputs);
+      return resampler.resampleRange(
+        { left, right },
+        startFrame,
+        blockFrameCount,
       );
-      return quantizeSamples({ left, right });
     },
   };
 }

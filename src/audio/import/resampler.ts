@@ -1,11 +1,17 @@
-import { memoize, range, sum } from 'es-toolkit';
-import { SAMPLE_RATE } from '../pcm';
+import { chunk, memoize, range, sum } from 'es-toolkit';
+import { quantizeSamples, SAMPLE_RATE, type StereoSamples } from '../pcm';
+import {
+  convolvePhase,
+  KERNEL_GAIN,
+  packFrames,
+  TAP_GROUP_SIZE,
+  unpackSums,
+  type Kernel,
+} from './packedConvolution';
 
-/** The number of coefficients that `convolvePhase` holds in local variables. */
-const TAP_GROUP_SIZE = 8;
 /**
- * Filter lengths, in periods of the lower sample rate. Downsampling needs fewer,
- * because its transition band lies above 17 kHz.
+ * Minimum filter lengths, in periods of the lower sample rate. Downsampling needs
+ * fewer, because its transition band lies above 17 kHz.
  */
 const DOWNSAMPLING_LENGTH = 14.5;
 const UPSAMPLING_LENGTH = 24;
@@ -14,29 +20,33 @@ const WINDOW_BETA = 5.5;
 /** The cutoff as a fraction of the input's Nyquist frequency, above which images would be audible. */
 const UPSAMPLING_BANDWIDTH = 0.94;
 const MAX_REGULAR_PHASE_COUNT = 441;
+
+// Costs per frame, in units of one filter tap.
+const QUANTIZING_COST = 6;
+const PACKING_COST = 10;
 const KERNEL_COST_PER_TAP = 10;
 
 /** A polyphase windowed-sinc converter from one sample rate to SAMPLE_RATE. */
 export interface Resampler {
-  /** Array accesses, or their equivalent in time, per output sample. */
-  sampleCost: number;
+  /** Filter taps, or their equivalent in time, per output frame. */
+  frameCost: number;
   /** Returns the input frames that an output range depends on. They can lie outside the file. */
   getInputRange(
     startFrame: number,
     frameCount: number,
   ): { startFrame: number; frameCount: number };
-  /** Computes an output range from one channel's samples in its input range. */
+  /** Computes an output range, as interleaved 16-bit samples, from its input range. */
   resampleRange(
-    input: Float32Array,
+    input: StereoSamples,
     startFrame: number,
     frameCount: number,
-  ): Float32Array;
+  ): Int16Array;
 }
 
 const IDENTITY_RESAMPLER: Resampler = {
-  sampleCost: 0,
+  frameCost: QUANTIZING_COST,
   getInputRange: (startFrame, frameCount) => ({ startFrame, frameCount }),
-  resampleRange: input => input,
+  resampleRange: quantizeSamples,
 };
 
 export function createResampler(inputRate: number): Resampler {
@@ -53,7 +63,7 @@ export function createResampler(inputRate: number): Resampler {
       ? [SAMPLE_RATE / inputRate, DOWNSAMPLING_LENGTH]
       : [UPSAMPLING_BANDWIDTH, UPSAMPLING_LENGTH];
   const tapCount =
-    Math.round(length / bandwidth / TAP_GROUP_SIZE) * TAP_GROUP_SIZE;
+    Math.ceil(length / bandwidth / TAP_GROUP_SIZE) * TAP_GROUP_SIZE;
   const getKernel = memoize((phase: number) =>
     createKernel(tapCount, bandwidth, phase / phaseCount),
   );
@@ -61,10 +71,11 @@ export function createResampler(inputRate: number): Resampler {
     Math.floor((frame * inputStride) / phaseCount) - tapCount / 2 + 1;
 
   return {
-    // An irregular rate, such as 44,056 Hz, needs a new kernel for nearly every sample.
-    sampleCost:
+    // An irregular rate, such as 44,056 Hz, needs a new kernel for nearly every frame.
+    frameCost:
+      PACKING_COST +
       tapCount *
-      (phaseCount > MAX_REGULAR_PHASE_COUNT ? KERNEL_COST_PER_TAP : 1),
+        (phaseCount > MAX_REGULAR_PHASE_COUNT ? KERNEL_COST_PER_TAP : 1),
 
     getInputRange: (startFrame, frameCount) => ({
       startFrame: getFirstInputFrame(startFrame),
@@ -72,80 +83,33 @@ export function createResampler(inputRate: number): Resampler {
     }),
 
     resampleRange(input, startFrame, frameCount) {
-      const output = new Float32Array(frameCount);
+      const frames = packFrames(input);
+      const sums = new Float64Array(frameCount);
       const rangeStart = getFirstInputFrame(startFrame);
-      for (
-        let offset = 0;
-        offset < Math.min(phaseCount, frameCount);
-        offset++
-      ) {
+      const offsetCount = Math.min(phaseCount, frameCount);
+      for (let offset = 0; offset < offsetCount; offset++) {
         const frame = startFrame + offset;
         convolvePhase(
           getKernel((frame * inputStride) % phaseCount),
           {
-            samples: input,
+            frames,
             offset: getFirstInputFrame(frame) - rangeStart,
             stride: inputStride,
           },
-          { samples: output, offset, stride: phaseCount },
+          { frames: sums, offset, stride: phaseCount },
         );
       }
-      return output;
+      return unpackSums(sums);
     },
   };
 }
 
-interface StridedSamples {
-  samples: Float32Array;
-  offset: number;
-  stride: number;
-}
-
-/**
- * Computes every output sample that uses `kernel`. Without a JIT the array reads
- * dominate, and holding the coefficients in local variables halves them.
- */
-function convolvePhase(
-  kernel: readonly number[],
-  { samples: input, offset: inputOffset, stride: inputStride }: StridedSamples,
-  {
-    samples: output,
-    offset: outputOffset,
-    stride: outputStride,
-  }: StridedSamples,
-): void {
-  const frameCount = output.length;
-  for (let tap = 0; tap < kernel.length; tap += TAP_GROUP_SIZE) {
-    const weight0 = kernel[tap];
-    const weight1 = kernel[tap + 1];
-    const weight2 = kernel[tap + 2];
-    const weight3 = kernel[tap + 3];
-    const weight4 = kernel[tap + 4];
-    const weight5 = kernel[tap + 5];
-    const weight6 = kernel[tap + 6];
-    const weight7 = kernel[tap + 7];
-    let index = inputOffset + tap;
-    for (let frame = outputOffset; frame < frameCount; frame += outputStride) {
-      output[frame] +=
-        weight0 * input[index] +
-        weight1 * input[index + 1] +
-        weight2 * input[index + 2] +
-        weight3 * input[index + 3] +
-        weight4 * input[index + 4] +
-        weight5 * input[index + 5] +
-        weight6 * input[index + 6] +
-        weight7 * input[index + 7];
-      index += inputStride;
-    }
-  }
-}
-
-/** Returns a unity-gain low-pass kernel centred `fraction` of a frame after tap `tapCount / 2 - 1`. */
+/** Returns a low-pass kernel centred `fraction` of a frame after tap `tapCount / 2 - 1`. */
 function createKernel(
   tapCount: number,
   bandwidth: number,
   fraction: number,
-): number[] {
+): Kernel {
   const radius = tapCount / 2;
   const weights = range(tapCount).map(tap => {
     const distance = tap - (radius - 1) - fraction;
@@ -155,8 +119,11 @@ function createKernel(
       sinc * Math.cosh(WINDOW_BETA * Math.sqrt(1 - (distance / radius) ** 2))
     );
   });
-  const gain = sum(weights);
-  return weights.map(weight => weight / gain);
+  const scale = KERNEL_GAIN / sum(weights);
+  return chunk(
+    weights.map(weight => Math.round(weight * scale)),
+    TAP_GROUP_SIZE,
+  );
 }
 
 function getGreatestCommonDivisor(first: number, second: number): number {
