@@ -3,6 +3,7 @@ import { quantizeSamples, SAMPLE_RATE } from './pcm';
 import {
   computePreviewLevels,
   createPeakMeter,
+  estimateRms,
   PEAKS_PER_SECOND,
 } from './peaks';
 
@@ -15,6 +16,19 @@ function measurePeaks(amplitudes) {
   }
   return meter.getPeaks();
 }
+
+test.each([20, 1000, 9500])(
+  'the level of %d ms of a tone in one channel is within 5%%',
+  durationMs => {
+    const right = createSine({ amplitude: 0.8, durationMs });
+    const left = new Float32Array(right.length);
+
+    expect(estimateRms(quantizeSamples({ left, right })) / 0.4).toBeCloseTo(
+      1,
+      1,
+    );
+  },
+);
 
 test('peaks are relative to the loudest part of the song', () => {
   const peaks = measurePeaks([0.2, 0.1, 0]);

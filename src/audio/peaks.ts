@@ -9,18 +9,24 @@ const MAX_PEAK = 255;
 const PREVIEW_LEVEL_COUNT = 12;
 /** Keeps the noise of a near-silent recording from being drawn at full height. */
 const MIN_REFERENCE_RMS = 0.003;
-/** Odd, so that the measured samples alternate between the channels. */
-const SAMPLE_STRIDE = 11;
+const MIN_SAMPLE_STRIDE = 11;
+/** A long range is measured at about this many samples. */
+const LONG_RANGE_SAMPLE_COUNT = 2000;
 
 /** Estimates the RMS level of interleaved stereo, from 0 to 1, from a subset of the samples. */
 export function estimateRms(samples: Int16Array): number {
   const sampleCount = samples.length;
+  // Odd, so that the measured samples alternate between the channels.
+  const stride = Math.max(
+    2 * Math.floor(sampleCount / LONG_RANGE_SAMPLE_COUNT / 2) + 1,
+    MIN_SAMPLE_STRIDE,
+  );
   let squareSum = 0;
-  for (let index = 0; index < sampleCount; index += SAMPLE_STRIDE) {
+  for (let index = 0; index < sampleCount; index += stride) {
     const sample = samples[index];
     squareSum += sample * sample;
   }
-  const measuredCount = Math.max(Math.ceil(sampleCount / SAMPLE_STRIDE), 1);
+  const measuredCount = Math.max(Math.ceil(sampleCount / stride), 1);
   return Math.sqrt(squareSum / measuredCount) / INT16_FULL_SCALE;
 }
 

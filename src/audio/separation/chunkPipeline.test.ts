@@ -26,7 +26,7 @@ function startPipeline({ interpreterCount = 1, ...overrides } = {}) {
     chunkCount: 100,
     signal: controller.signal,
     readChunk,
-    writeChunk: async (_index, { vocals }) => writtenChunks.push(vocals),
+    writeChunk: async (_index, { vocals }) => writtenChunks.push(vocals[0]),
     ...overrides,
   }).then(onSettled, onSettled);
 
@@ -35,7 +35,7 @@ function startPipeline({ interpreterCount = 1, ...overrides } = {}) {
     readChunk,
     onSettled,
     listStartedChunks: () => [...finishersByChunk.keys()],
-    listWrittenChunks: () => writtenChunks.map(([index]) => index),
+    listWrittenChunks: () => writtenChunks,
     async finishRuns(...chunkIndexes) {
       await flushPromises();
       for (const chunkIndex of chunkIndexes) {
@@ -70,6 +70,27 @@ test('writes in order when two interpreters finish out of order', async () => {
 
   expect(pipeline.listWrittenChunks()).toEqual([0, 1, 2, 3, 4]);
   expect(pipeline.onSettled).toHaveBeenCalledWith(undefined);
+});
+
+test('the outputs of a slow write are not overwritten by later chunks', async () => {
+  const writeChunk = jest.fn(() => new Promise(() => {}));
+  const pipeline = startPipeline({ writeChunk });
+
+  await pipeline.finishRuns(0, 1, 2);
+
+  expect(writeChunk.mock.calls).toEqual([[0, { vocals: Int16Array.of(0) }]]);
+});
+
+test('a chunk reuses the arrays of one that is written', async () => {
+  const arrays = [];
+  const pipeline = startPipeline({
+    writeChunk: async (_index, { vocals }) => arrays.push(vocals),
+  });
+
+  await pipeline.finishRuns(0, 1);
+
+  expect(arrays).toHaveLength(2);
+  expect(arrays[1]).toBe(arrays[0]);
 });
 
 test('cancelling starts no further chunk', async () => {

@@ -10,7 +10,7 @@ interface ChunkPipeline {
   chunkCount: number;
   signal: AbortSignal;
   readChunk(chunkIndex: number): Promise<Int16Array>;
-  /** Called in chunk order, one call at a time. */
+  /** Called in chunk order, one call at a time. `outputs` is reused once it settles. */
   writeChunk(chunkIndex: number, outputs: ChunkOutputs): Promise<void>;
 }
 
@@ -27,6 +27,8 @@ export async function runChunkPipeline({
 }: ChunkPipeline): Promise<void> {
   /** Started and not yet written, in chunk order. */
   const pendingChunks: Promise<ChunkOutputs>[] = [];
+  /** Written, and free to hold another chunk. */
+  const spareOutputs: ChunkOutputs[] = [];
   let startedCount = 0;
   let hasStopped = false;
 
@@ -44,7 +46,7 @@ export async function runChunkPipeline({
     const interpreter = interpreters[chunkIndex % interpreters.length];
     const buffers = await interpreter.run(input.buffer as ArrayBuffer);
     // The interpreter's next run overwrites `buffers`.
-    return mapValues(buffers, buffer => new Int16Array(buffer).slice());
+    return copyOutputs(buffers, spareOutputs.pop());
   }
 
   function startChunks() {
@@ -69,9 +71,23 @@ export async function runChunkPipeline({
       throwIfAborted(signal);
       startChunks();
       await writeChunk(chunkIndex, outputs);
+      spareOutputs.push(outputs);
     }
   } finally {
     hasStopped = true;
     await Promise.allSettled(pendingChunks);
   }
+}
+
+/** Overwrites `target` if there is one, which avoids allocating about 10 MB per chunk. */
+function copyOutputs(
+  buffers: Record<string, ArrayBuffer>,
+  target: ChunkOutputs | undefined,
+): ChunkOutputs {
+  return mapValues(buffers, (buffer, name) => {
+    const samples = new Int16Array(buffer);
+    const copy = target?.[name] ?? new Int16Array(samples.length);
+    copy.set(samples);
+    return copy;
+  });
 }
