@@ -29,7 +29,8 @@ export function createInterpreter(wasmDirectory: string): Interpreter {
 
     async runModel(input) {
       const outputs = await model.run(input);
-      return transfer(outputs, Object.values(outputs));
+      // Transferring `input` frees it. This worker seldom collects garbage.
+      return transfer(outputs, [input, ...Object.values(outputs)]);
     },
   };
 }
