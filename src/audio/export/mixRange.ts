@@ -1,8 +1,8 @@
 import { renderBlock, type Mix, type MixerState } from '../mixer/mixer';
 import { SAMPLE_RATE, type FrameRange, type StereoSamples } from '../pcm';
 
-/** Short enough that mixing 13 tracks without a JIT holds the JS thread for under 50 ms. */
-export const EXPORT_BLOCK_FRAME_COUNT = SAMPLE_RATE / 4;
+/** Short enough that mixing 13 tracks without a JIT holds the JS thread for about 15 ms. */
+export const EXPORT_BLOCK_FRAME_COUNT = SAMPLE_RATE / 6;
 
 /** Mixes `range` block by block. Each block reads from disk, which yields the JS thread. */
 export async function mixRange(

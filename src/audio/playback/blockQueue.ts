@@ -20,7 +20,7 @@ const TARGET_QUEUE_FRAME_COUNT = convertMsToFrames(2000);
 const REPLACEMENT_MARGIN_FRAME_COUNT = convertMsToFrames(25);
 
 /** Bounds the time for which one audio event holds the JS thread. */
-const MAX_BLOCKS_PER_REFILL = 6;
+const MAX_BLOCKS_PER_REFILL = 4;
 
 export interface Playhead {
   frame: number;
