@@ -139,10 +139,14 @@ function createRepository({
           chordEventTable,
           projectId,
           beats.map((beat, beatIndex) => ({
-            ...beat,
             id: `${projectId}.${beatIndex}`,
             projectId,
             beatIndex,
+            timeMs: beat.timeMs,
+            beatInBar: beat.beatInBar,
+            root: beat.root,
+            quality: beat.quality,
+            bass: beat.bass,
           })),
         ),
         projectTable.buildUpdate(projectId, {

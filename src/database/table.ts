@@ -1,4 +1,4 @@
-import { chunk, mapValues } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import type { SqlRow, SqlStatement, SqlValue } from '../services/database';
 
 /** Keeps a multi-row INSERT below SQLite's limit of 32,766 parameters. */
@@ -26,27 +26,43 @@ export function defineTable<T extends { id: string }>(
   const columns = Object.keys(columnTypes) as Column[];
   const rowPlaceholder = `(${columns.map(() => '?').join(', ')})`;
   const overwrites = columns.map(column => `${column} = excluded.${column}`);
+  const encodedColumns = columns.filter(
+    column => columnTypes[column] !== 'scalar',
+  );
 
-  const serializeColumns = (record: Partial<T>, selectedColumns: Column[]) =>
-    selectedColumns.map(column =>
-      serializeValue(record[column], columnTypes[column]),
-    );
+  /** Uses plain loops, because an analysis has tens of thousands of values. */
+  function serializeRecords(
+    records: readonly Partial<T>[],
+    selectedColumns: Column[],
+  ): SqlValue[] {
+    const values: SqlValue[] = [];
+    for (const record of records) {
+      for (let index = 0; index < selectedColumns.length; index++) {
+        const column = selectedColumns[index];
+        values.push(serializeValue(record[column], columnTypes[column]));
+      }
+    }
+    return values;
+  }
 
   const buildBatches = (records: readonly T[], conflictAction: string) =>
     chunk(records, MAX_ROWS_PER_INSERT).map(batch => ({
       sql: `INSERT INTO ${name} (${columns.join(', ')})
         VALUES ${batch.map(() => rowPlaceholder).join(', ')}
         ON CONFLICT (id) ${conflictAction}`,
-      parameters: batch.flatMap(record => serializeColumns(record, columns)),
+      parameters: serializeRecords(batch, columns),
     }));
 
   return {
     name,
 
-    parseRow: row =>
-      mapValues(columnTypes, (type, column) =>
-        parseValue(row[column as Column], type),
-      ) as T,
+    parseRow(row) {
+      const record: Record<string, unknown> = { ...row };
+      for (const column of encodedColumns) {
+        record[column] = parseValue(row[column], columnTypes[column]);
+      }
+      return record as T;
+    },
 
     buildUpserts: records =>
       buildBatches(records, `DO UPDATE SET ${overwrites.join(', ')}`),
@@ -62,7 +78,7 @@ export function defineTable<T extends { id: string }>(
         changedColumns.map(column => `${column} = ?`).join(', ') || 'id = id';
       return {
         sql: `UPDATE ${name} SET ${assignments} WHERE id = ?`,
-        parameters: [...serializeColumns(changes, changedColumns), id],
+        parameters: [...serializeRecords([changes], changedColumns), id],
       };
     },
 
@@ -81,8 +97,8 @@ function serializeValue(value: unknown, type: ColumnType): SqlValue {
 }
 
 function parseValue(value: SqlValue, type: ColumnType): unknown {
-  if (value === null || type === 'scalar') {
-    return value;
+  if (value === null) {
+    return null;
   }
   return type === 'boolean' ? value === 1 : JSON.parse(String(value));
 }
