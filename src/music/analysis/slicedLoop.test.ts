@@ -21,12 +21,12 @@ test('every step runs once, in order, across slices', async () => {
   expect(indices).toEqual(range(100));
 });
 
-test('the loop yields at the first clock read after each 20 ms', async () => {
+test('the loop yields at the first clock read after each 10 ms', async () => {
   const yieldTimesMs = [];
 
   await runSteps(async () => yieldTimesMs.push(Date.now()));
 
-  expect(yieldTimesMs).toEqual([32, 64, 96]);
+  expect(yieldTimesMs).toEqual([16, 32, 48, 64, 80, 96]);
 });
 
 test('an error from yieldThread stops the loop', async () => {
@@ -35,5 +35,5 @@ test('an error from yieldThread stops the loop', async () => {
   const loop = runSteps(() => Promise.reject(new CancellationError()), indices);
 
   await expect(loop).rejects.toThrow(CancellationError);
-  expect(indices).toEqual(range(32));
+  expect(indices).toEqual(range(16));
 });

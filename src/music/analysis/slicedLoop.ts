@@ -1,4 +1,4 @@
-const SLICE_DURATION_MS = 20;
+const SLICE_DURATION_MS = 10;
 const STEPS_PER_CLOCK_READ = 16;
 
 /** Calls `runStep` with each index from 0 to `stepCount` - 1, in order. */
