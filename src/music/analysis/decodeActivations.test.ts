@@ -6,6 +6,7 @@ import {
   setKey,
 } from '../../../dev/testing/activations';
 import { CHORD_QUALITIES } from '../../domain/chords';
+import { getPitchClass } from '../keys';
 import { decodeActivations } from './decodeActivations';
 import { createSlicedLoopRunner } from './slicedLoop';
 import { NO_CHORD_INDEX } from './vocabulary';
@@ -155,6 +156,41 @@ describe('chords', () => {
     const { beats } = await decodeAll(activations);
 
     expect(beats.map(beat => beat.root).join('')).toBe('CCCCGGGF');
+  });
+
+  test.each([
+    { expected: 'C:7', shares: { 'C:maj': 0.25, 'C:7': 0.35, 'E:min': 0.4 } },
+    { expected: 'C:maj', shares: { 'C:maj': 0.45, 'C:sus4': 0.55 } },
+    { expected: 'C:sus4', shares: { 'C:maj': 0.15, 'C:sus4': 0.85 } },
+  ])(
+    'the probabilities $shares give $expected',
+    async ({ shares, expected }) => {
+      const activations = createSteadyActivations(8);
+      const { values, frameCount, classCount } = activations.chord;
+      values.fill(0);
+      for (const [label, share] of Object.entries(shares)) {
+        const [root, quality] = label.split(':');
+        const chordIndex =
+          12 * CHORD_QUALITIES.indexOf(quality) + getPitchClass(root);
+        for (const frame of range(frameCount)) {
+          values[frame * classCount + chordIndex] = share;
+        }
+      }
+
+      const { root, quality } = (await decodeAll(activations)).beats[3];
+
+      expect(`${root}:${quality}`).toBe(expected);
+    },
+  );
+
+  test('a seventh is not carried over to a triad that cannot have it', async () => {
+    const activations = createSteadyActivations(4);
+    setChord(activations, [0, 2], 'C', 'maj7');
+    setChord(activations, [0.5, 1], 'B', 'dim');
+
+    const { beats } = await decodeAll(activations);
+
+    expect(beats.map(beat => beat.quality).join()).toBe('maj7,dim,maj7,maj7');
   });
 
   test('a bass note other than the root makes a slash chord', async () => {

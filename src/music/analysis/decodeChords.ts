@@ -4,17 +4,19 @@ import { PITCH_CLASS_COUNT } from '../keys';
 import type { UnspelledChord } from '../spelling';
 import {
   averageFrames,
-  findMaximumIndex,
   type Activation,
   type Activations,
 } from './activations';
 import type { LoopRunner } from './slicedLoop';
-import { traceBestPath } from './traceBestPath';
+import { smoothClasses } from './smoothClasses';
+import {
+  computeTriadWeights,
+  MAXIMUM_CHORDS_PER_TRIAD,
+  NO_TRIAD_INDEX,
+  TRIADS,
+} from './triads';
 import { NO_BASS_INDEX, NO_CHORD_INDEX } from './vocabulary';
 
-const PROBABILITY_FLOOR = 0.01;
-/** The cost of a change of chord or bass on each beat of the bar. */
-const CHANGE_COSTS = [0.1, 0.7, 0.4, 0.7];
 const CONTEXT_SECONDS = 6;
 const MINIMUM_NO_CHORD_ODDS = 0.05;
 const MAXIMUM_NO_CHORD_ODDS = 3;
@@ -27,7 +29,10 @@ export interface BeatSpan {
   beatInBar: number;
 }
 
-/** Returns the chord that dominates each span, smoothed against brief changes. */
+/**
+ * Returns the chord that dominates each span, smoothed against brief changes. The triad is
+ * decoded before its seventh, so that doubt between C and Cmaj7 does not elect Em.
+ */
 export async function decodeChords(
   { chord, bass }: Activations,
   spans: readonly BeatSpan[],
@@ -40,20 +45,34 @@ export async function decodeChords(
       spans[index].endSeconds,
     );
 
-  const smoothedPath = await smoothClasses(
+  const triadPath = await smoothClasses(
     spans,
-    chord.classCount,
+    TRIADS.length,
     runLoop,
     index => {
-      const weights = averageSpan(chord, index);
-      weights[NO_CHORD_INDEX] *= computeNoChordOdds(
+      const probabilities = averageSpan(chord, index);
+      probabilities[NO_CHORD_INDEX] *= computeNoChordOdds(
         chord,
         spans[index].startSeconds,
       );
-      return weights;
+      return computeTriadWeights(probabilities);
     },
   );
-  const chordPath = fillOneBeatRests(smoothedPath);
+  const candidates = fillOneBeatRests(triadPath).map(
+    triadIndex => TRIADS[triadIndex].chordIndices,
+  );
+  const seventhPath = await smoothClasses(
+    spans,
+    MAXIMUM_CHORDS_PER_TRIAD,
+    runLoop,
+    index => {
+      const probabilities = averageSpan(chord, index);
+      return candidates[index].map(chordIndex => probabilities[chordIndex]);
+    },
+  );
+  const chordPath = seventhPath.map(
+    (seventhIndex, index) => candidates[index][seventhIndex],
+  );
   const bassPath = await smoothClasses(
     spans,
     PITCH_CLASS_COUNT,
@@ -100,11 +119,11 @@ function computeNoChordOdds(
 /** Holds the previous chord over a single beat of no chord between two chords. */
 function fillOneBeatRests(path: readonly number[]): number[] {
   const hasChord = (index: number) =>
-    (path[index] ?? NO_CHORD_INDEX) !== NO_CHORD_INDEX;
-  return path.map((chordIndex, index) =>
+    (path[index] ?? NO_TRIAD_INDEX) !== NO_TRIAD_INDEX;
+  return path.map((triadIndex, index) =>
     !hasChord(index) && hasChord(index - 1) && hasChord(index + 1)
       ? path[index - 1]
-      : chordIndex,
+      : triadIndex,
   );
 }
 
@@ -118,33 +137,4 @@ function getBassIntervalWeights(
   );
   weights[0] = ROOT_POSITION_ODDS * weights[0] + probabilities[NO_BASS_INDEX];
   return weights;
-}
-
-/** Returns the Viterbi path when every change of class on a given beat costs the same. */
-async function smoothClasses(
-  spans: readonly BeatSpan[],
-  classCount: number,
-  runLoop: LoopRunner,
-  getWeights: (spanIndex: number) => Float32Array,
-): Promise<number[]> {
-  const scores = new Float64Array(classCount);
-  const backpointers = new Uint8Array(spans.length * classCount);
-
-  await runLoop(spans.length, spanIndex => {
-    const weights = getWeights(spanIndex);
-    const bestIndex = findMaximumIndex(scores);
-    const changeScore =
-      scores[bestIndex] - CHANGE_COSTS[spans[spanIndex].beatInBar - 1];
-    for (let index = 0; index < classCount; index++) {
-      const isChange = changeScore > scores[index];
-      backpointers[spanIndex * classCount + index] = isChange
-        ? bestIndex
-        : index;
-      scores[index] =
-        (isChange ? changeScore : scores[index]) +
-        Math.log(weights[index] + PROBABILITY_FLOOR);
-    }
-  });
-
-  return traceBestPath(scores, backpointers);
 }
