@@ -18,7 +18,7 @@ const COMPARATORS: Record<
 };
 
 /** The titles that are matched between two yields of the JS thread. */
-export const SEARCH_BATCH_SIZE = 100;
+export const SEARCH_BATCH_SIZE = 50;
 
 const SEARCH_OPTIONS = {
   keys: ['title'],

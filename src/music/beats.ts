@@ -1,4 +1,3 @@
-import { mean, median } from 'es-toolkit';
 import type { Beat, Chord } from '../domain/chords';
 import { getPitchClass } from './keys';
 
@@ -29,15 +28,25 @@ export function getTempoBpm(beats: readonly Beat[]): number | null {
   if (beats.length < 2) {
     return null;
   }
-  const intervalsMs = beats
-    .slice(1)
-    .map((beat, index) => beat.timeMs - beats[index].timeMs);
-  const medianMs = median(intervalsMs);
+  // A typed array sorts in native code, without a call per comparison.
+  const intervalCount = beats.length - 1;
+  const intervalsMs = new Float64Array(intervalCount);
+  for (let index = 0; index < intervalCount; index++) {
+    intervalsMs[index] = beats[index + 1].timeMs - beats[index].timeMs;
+  }
+  const medianMs = intervalsMs.sort()[Math.floor((intervalCount - 1) / 2)];
+
   // Beat times are multiples of the analysis frame, so the median alone is too coarse.
-  const regularIntervalsMs = intervalsMs.filter(
-    intervalMs => Math.abs(intervalMs / medianMs - 1) <= TEMPO_TOLERANCE,
-  );
-  return Math.round(60_000 / mean([medianMs, ...regularIntervalsMs]));
+  const toleranceMs = medianMs * TEMPO_TOLERANCE;
+  let regularCount = 0;
+  let regularTotalMs = 0;
+  for (let index = 0; index < intervalCount; index++) {
+    if (Math.abs(intervalsMs[index] - medianMs) <= toleranceMs) {
+      regularCount++;
+      regularTotalMs += intervalsMs[index];
+    }
+  }
+  return Math.round((60_000 * regularCount) / regularTotalMs);
 }
 
 /** Splits at each downbeat. The first and last bars may be incomplete. */
@@ -64,10 +73,14 @@ function isSameChord(first: Chord, second: Chord): boolean {
   }
   return (
     first.quality === second.quality &&
-    getPitchClass(first.root) === getPitchClass(second.root) &&
-    getPitchClass(first.bass ?? first.root) ===
-      getPitchClass(second.bass ?? second.root)
+    isSamePitchClass(first.root, second.root) &&
+    isSamePitchClass(first.bass ?? first.root, second.bass ?? second.root)
   );
+}
+
+/** Parses the notes only if their spelling differs. */
+function isSamePitchClass(first: string, second: string): boolean {
+  return first === second || getPitchClass(first) === getPitchClass(second);
 }
 
 /** Returns whether the beat at `index` starts a chord. */
