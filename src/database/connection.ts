@@ -1,6 +1,14 @@
 import { createSerialQueue } from '../domain/serialQueue';
-import type { Database, SqlStatement, SqlValue } from '../services/database';
+import type {
+  Database,
+  SqlRow,
+  SqlStatement,
+  SqlValue,
+} from '../services/database';
 import type { Table } from './table';
+
+/** The JS thread converts a whole result in one step. */
+export const PAGE_ROW_COUNT = 500;
 
 export interface Connection {
   /** `clauses` is the SQL that follows `SELECT * FROM table`. */
@@ -8,6 +16,12 @@ export interface Connection {
     table: Table<T>,
     clauses?: string,
     parameters?: SqlValue[],
+  ): Promise<T[]>;
+  /** Like `selectRecords`, for thousands of rows. `clauses` must order them without ties. */
+  selectRecordsInPages<T>(
+    table: Table<T>,
+    clauses: string,
+    parameters: SqlValue[],
   ): Promise<T[]>;
   /** Returns a text column's non-null values, without the cost of parsing whole rows. */
   selectColumn<T>(table: Table<T>, column: keyof T & string): Promise<string[]>;
@@ -27,6 +41,21 @@ export function createConnection(database: Database): Connection {
       );
       return rows.map(table.parseRow);
     },
+
+    selectRecordsInPages: (table, clauses, parameters) =>
+      runExclusively(async () => {
+        const sql = `SELECT * FROM ${table.name} ${clauses} LIMIT ? OFFSET ?`;
+        const records = [];
+        let rows: SqlRow[];
+        do {
+          rows = await database.execute({
+            sql,
+            parameters: [...parameters, PAGE_ROW_COUNT, records.length],
+          });
+          records.push(...rows.map(table.parseRow));
+        } while (rows.length === PAGE_ROW_COUNT);
+        return records;
+      }),
 
     async selectColumn(table, column) {
       const sql = `SELECT ${column} FROM ${table.name} WHERE ${column} IS NOT NULL`;

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { openMemoryDatabase } from '../../dev/node/database';
 import { createProject } from '../domain/project';
 import { createTrack } from '../domain/tracks';
+import { PAGE_ROW_COUNT } from './connection';
 import { openRepository } from './repository';
 import * as tables from './tables';
 
@@ -152,6 +153,17 @@ test('stores more beats than one statement has parameters for', async () => {
 
   const events = await repository.listChordEvents(projectId);
   expect(events.map(({ beatIndex }) => beatIndex)).toEqual(range(4800));
+});
+
+test('a read of several pages does not see a later write', async () => {
+  await repository.saveAnalysis(projectId, createAnalysis(2 * PAGE_ROW_COUNT));
+
+  const [events] = await Promise.all([
+    repository.listChordEvents(projectId),
+    repository.saveAnalysis(projectId, createAnalysis(4)),
+  ]);
+
+  expect(events).toHaveLength(2 * PAGE_ROW_COUNT);
 });
 
 test('a new analysis replaces the chords and keeps the corrections', async () => {

@@ -40,6 +40,7 @@ export async function openRepository(database: Database): Promise<Repository> {
 
 function createRepository({
   selectRecords,
+  selectRecordsInPages,
   selectColumn,
   commitStatements,
 }: Connection) {
@@ -127,7 +128,11 @@ function createRepository({
       selectByProject(loopTable, projectId, 'sortIndex'),
 
     listChordEvents: (projectId: string) =>
-      selectByProject(chordEventTable, projectId, 'beatIndex'),
+      selectRecordsInPages(
+        chordEventTable,
+        'WHERE projectId = ? ORDER BY beatIndex',
+        [projectId],
+      ),
 
     listCorrections: (projectId: string) =>
       selectByProject(correctionTable, projectId, 'startMs'),
