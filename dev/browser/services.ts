@@ -25,7 +25,6 @@ export async function createBrowserServices(): Promise<Services> {
     settingsStorage: {
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
-      removeItem: async key => localStorage.removeItem(key),
     },
     device: createBrowserDevice(),
     modelRuntime: createWorkerModelRuntime(fileSystem, fetchBundledModel, () =>

@@ -92,8 +92,5 @@ export function createMemorySettingsStorage(): SettingsStorage {
     async setItem(key, value) {
       items.set(key, value);
     },
-    async removeItem(key) {
-      items.delete(key);
-    },
   };
 }
