@@ -8,9 +8,9 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useTheme } from 'styled-components/native';
+import { ChordsScreen } from '../screens/Chords/ChordsScreen';
 import { CapoSheet } from '../screens/Chords/sheets/CapoSheet';
 import { ChordEditorSheet } from '../screens/Chords/sheets/ChordEditorSheet';
-import { ChordsScreen } from '../screens/Chords/ChordsScreen';
 import { KeySelectorSheet } from '../screens/Chords/sheets/KeySelectorSheet';
 import { DetailSplitSheet } from '../screens/DetailSplit/DetailSplitSheet';
 import { ExportSheet } from '../screens/Export/ExportSheet';
@@ -46,11 +46,7 @@ export function AppNavigator() {
   return (
     <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen
-          name="Library"
-          component={LibraryScreen}
-          options={{ freezeOnBlur: true }}
-        />
+        <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen
           name="Player"
           component={PlayerScreen}

@@ -14,6 +14,8 @@ import type { ChartBeat } from './useChart';
 
 /** How long the grid stops following playback after the user has scrolled it. */
 const FOLLOW_DELAY_MS = 4000;
+/** A longer scroll is not animated, because it would render every row that it passes. */
+const MAX_ANIMATED_ROW_COUNT = 4;
 
 interface BeatGridProps {
   beats: readonly ChartBeat[];
@@ -37,11 +39,15 @@ export function BeatGrid({ beats, currentIndex }: BeatGridProps) {
 
   const listRef = useRef<FlatList>(null);
   const lastDragTimeRef = useRef(0);
+  const previousRowIndexRef = useRef(0);
 
   useEffect(() => {
+    const rowDistance = Math.abs(currentRowIndex - previousRowIndexRef.current);
+    previousRowIndexRef.current = currentRowIndex;
     if (Date.now() - lastDragTimeRef.current > FOLLOW_DELAY_MS) {
       listRef.current?.scrollToOffset({
         offset: Math.max(currentRowIndex - 1, 0) * BEAT_ROW_HEIGHT,
+        animated: rowDistance <= MAX_ANIMATED_ROW_COUNT,
       });
     }
   }, [currentRowIndex]);
@@ -68,7 +74,8 @@ export function BeatGrid({ beats, currentIndex }: BeatGridProps) {
       data={rows}
       windowSize={3}
       initialNumToRender={3}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={10}
       onScrollBeginDrag={() => (lastDragTimeRef.current = Date.now())}
       getItemLayout={(_rows, index) => ({
         length: BEAT_ROW_HEIGHT,

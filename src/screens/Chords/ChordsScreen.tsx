@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
+import { DeferredMount } from '../../components/DeferredMount';
 import { Notice } from '../../components/Notice';
 import { CollapsedSpeedAndPitch } from '../../components/playback/CollapsedSpeedAndPitch';
 import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
@@ -14,7 +15,7 @@ import { formatChartText, formatTempoAndMeter } from '../../music/chartText';
 import { getSongKey } from '../../music/chordDisplay';
 import { useProjectStore, useServices } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
-import { Screen } from '../../theme/primitives';
+import { Fill, Screen } from '../../theme/primitives';
 import { SCREEN_MARGIN } from '../../theme/tokens';
 import { AnalysisState } from './AnalysisState';
 import { ChordChart } from './ChordChart';
@@ -75,7 +76,15 @@ export function ChordsScreen() {
         {/* A short window gives this row to the grid. The key selector also has the switch. */}
         {showsChart && !isWindowShort && <MatchPitchSwitch />}
       </Controls>
-      {showsChart ? <ChordChart beats={beats} /> : <AnalysisState />}
+      {showsChart ? (
+        <Fill>
+          <DeferredMount>
+            <ChordChart beats={beats} />
+          </DeferredMount>
+        </Fill>
+      ) : (
+        <AnalysisState />
+      )}
       <TransportPanel style={{ paddingBottom: Math.max(insets.bottom, 8) }}>
         <CollapsedSpeedAndPitch />
         <Transport />

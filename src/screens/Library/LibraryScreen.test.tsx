@@ -129,3 +129,16 @@ test('a failed deletion is reported in the dialog', async () => {
     await screen.findByText('That didn’t work. Try again.'),
   ).toBeOnTheScreen();
 });
+
+test('a row shows an edit on return from the Player', async () => {
+  const { user } = await renderLibrary();
+  await pressButton(/^Harbor Lights,/);
+  await pressButton('Project menu');
+  await pressButton('Rename');
+  await user.paste(screen.getByLabelText('Title'), 'Encore');
+  await pressButton('Done');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /^Encore,/ })).toBeVisible();
+});

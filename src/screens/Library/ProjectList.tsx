@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -19,13 +19,17 @@ interface ProjectListProps {
 
 export function ProjectList({ query, onClearQuery }: ProjectListProps) {
   const insets = useSafeAreaInsets();
-  const matches = useMatchingProjects(query);
+  // Deferred, because a search or a new order replaces every row.
+  const matches = useDeferredValue(useMatchingProjects(query));
   const [projectToDelete, setProjectToDelete] = useState<Project | null>(null);
 
   return (
     <>
       <FlatList
         data={matches}
+        windowSize={5}
+        initialNumToRender={8}
+        maxToRenderPerBatch={3}
         renderItem={({ item }) => (
           <ProjectRow project={item} onDelete={setProjectToDelete} />
         )}

@@ -2,11 +2,12 @@ import { noop } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import type { Project } from '../../domain/project';
 import { searchProjects, sortProjects } from '../../domain/projectSearch';
-import { useLibraryStore, useSettingsStore } from '../../state/StoresContext';
+import { useSettingsStore } from '../../state/StoresContext';
+import { useFocusedProjects } from './useFocusedProjects';
 
 /** Returns every project for a blank `query`. During a search it returns the previous matches. */
 export function useMatchingProjects(query: string): Project[] {
-  const projects = useLibraryStore(state => state.projects);
+  const projects = useFocusedProjects();
   const sortOrder = useSettingsStore(state => state.sortOrder);
   const sortedProjects = useMemo(
     () => sortProjects(projects, sortOrder),

@@ -1,9 +1,10 @@
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { DeferredMount } from '../../components/DeferredMount';
 import type { LoopSegment } from '../../domain/loops';
 import { useProjectStore } from '../../state/StoresContext';
 import { useLoopActions } from '../../state/useLoops';
-import { LoopRow } from './LoopRow';
+import { LOOP_ROW_HEIGHT, LoopRow } from './LoopRow';
 
 const renderLoop: SortableGridRenderItem<LoopSegment> = ({ item, index }) => (
   <LoopRow loop={item} index={index} />
@@ -15,18 +16,24 @@ export function LoopList() {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
 
   return (
-    <Animated.ScrollView ref={scrollViewRef} alwaysBounceVertical={false}>
-      <Sortable.Grid
-        data={loops}
-        renderItem={renderLoop}
-        scrollableRef={scrollViewRef}
-        customHandle
-        dragActivationDelay={0}
-        overDrag="vertical"
-        enableActiveItemSnap={false}
-        activeItemScale={1.02}
-        onDragEnd={({ fromIndex, toIndex }) => moveLoop(fromIndex, toIndex)}
-      />
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      alwaysBounceVertical={false}
+      contentContainerStyle={{ minHeight: loops.length * LOOP_ROW_HEIGHT }}
+    >
+      <DeferredMount>
+        <Sortable.Grid
+          data={loops}
+          renderItem={renderLoop}
+          scrollableRef={scrollViewRef}
+          customHandle
+          dragActivationDelay={0}
+          overDrag="vertical"
+          enableActiveItemSnap={false}
+          activeItemScale={1.02}
+          onDragEnd={({ fromIndex, toIndex }) => moveLoop(fromIndex, toIndex)}
+        />
+      </DeferredMount>
     </Animated.ScrollView>
   );
 }

@@ -14,7 +14,7 @@ import { useOpenProject } from '../../state/useOpenProject';
 import { Caption, Divider, Fill, Row, Text } from '../../theme/primitives';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../theme/tokens';
 
-const ROW_HEIGHT = 64;
+export const LOOP_ROW_HEIGHT = 64;
 
 export function LoopRow({ loop, index }: { loop: LoopSegment; index: number }) {
   const navigation = useNavigation();
@@ -89,7 +89,7 @@ const DragHandle = styled.View`
   align-items: center;
   justify-content: center;
   width: ${MIN_TOUCH_SIZE}px;
-  height: ${ROW_HEIGHT}px;
+  height: ${LOOP_ROW_HEIGHT}px;
 `;
 
 const PlayButton = styled(Touchable)`
@@ -97,7 +97,7 @@ const PlayButton = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 8px;
-  min-height: ${ROW_HEIGHT}px;
+  min-height: ${LOOP_ROW_HEIGHT}px;
   padding: 4px;
 `;
 

@@ -1,4 +1,9 @@
-import { useCallback, useEffect, type ReactNode } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  type ReactNode,
+} from 'react';
 import type { Services } from '../../services';
 import { loadStores, type Stores } from '../../state/stores';
 import { StoresContext } from '../../state/StoresContext';
@@ -27,9 +32,11 @@ interface StoresProviderProps {
 
 /** Loads the stores, and shows the start-up screens until `children` can render. */
 export function StoresProvider({ services, children }: StoresProviderProps) {
-  const [stores, reloadStores] = useAsyncValue(
+  const [result, reloadStores] = useAsyncValue(
     useCallback(() => loadStoresOnce(services), [services]),
   );
+  // React divides a deferred render into slices, and the first one also loads most modules.
+  const stores = useDeferredValue(result);
   const isLoading = stores.status === 'loading';
 
   useEffect(() => {

@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import type { LoopSegment } from '../../../domain/loops';
 import { useProjectStore } from '../../../state/StoresContext';
 import { useLoopActions } from '../../../state/useLoops';
 import { useOpenProject } from '../../../state/useOpenProject';
@@ -13,11 +14,15 @@ const SCROLL_MARGIN = 32;
 export function LoopChips() {
   const loops = useProjectStore(state => state.loops);
   const activeLoopId = useOpenProject(project => project.activeLoopId);
-  const { playLoop } = useLoopActions();
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByLoopId, setOffsetsByLoopId] = useState<
     Record<string, number>
   >({});
+  const setOffset = useCallback(
+    (loopId: string, offset: number) =>
+      setOffsetsByLoopId(offsets => ({ ...offsets, [loopId]: offset })),
+    [],
+  );
   const activeOffset =
     activeLoopId === null ? undefined : offsetsByLoopId[activeLoopId];
 
@@ -38,22 +43,37 @@ export function LoopChips() {
       contentContainerStyle={styles.content}
     >
       {loops.map(loop => (
-        <Chip
+        <LoopChip
           key={loop.id}
-          label={loop.name}
-          style={styles.chip}
-          accessibilityHint="Plays this loop"
-          aria-selected={loop.id === activeLoopId}
-          isSelected={loop.id === activeLoopId}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setOffsetsByLoopId(offsets => ({ ...offsets, [loop.id]: layout.x }))
-          }
-          onPress={() => playLoop(loop)}
+          loop={loop}
+          isActive={loop.id === activeLoopId}
+          onOffsetChange={setOffset}
         />
       ))}
     </ScrollView>
   );
 }
+
+interface LoopChipProps {
+  loop: LoopSegment;
+  isActive: boolean;
+  onOffsetChange(loopId: string, offset: number): void;
+}
+
+const LoopChip = memo(({ loop, isActive, onOffsetChange }: LoopChipProps) => {
+  const { playLoop } = useLoopActions();
+  return (
+    <Chip
+      label={loop.name}
+      style={styles.chip}
+      accessibilityHint="Plays this loop"
+      aria-selected={isActive}
+      isSelected={isActive}
+      onLayout={event => onOffsetChange(loop.id, event.nativeEvent.layout.x)}
+      onPress={() => playLoop(loop)}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   scrollView: { marginLeft: 4, marginRight: -SCREEN_MARGIN },
