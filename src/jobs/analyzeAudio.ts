@@ -12,6 +12,7 @@ import { createSlicedLoopRunner } from '../music/analysis/slicedLoop';
 import type { Services } from '../services';
 import type { Model } from '../services/modelRuntime';
 import type { JobControl } from './job';
+import { yieldThread } from './yieldThread';
 
 /** Outputs this close to a chunk's edge lack context, so a neighbouring chunk supplies them. */
 const MARGIN_SECONDS = 4;
@@ -30,8 +31,7 @@ export async function analyzeAudio(
     () => model.dispose(),
   );
   const runLoop = createSlicedLoopRunner(async () => {
-    // Any native call resolves in a new task. A timer would stall in Android's background.
-    await fileSystem.getFileSize(audioPath);
+    await yieldThread(fileSystem, audioPath);
     throwIfAborted(control.signal);
   });
   const analysis = await decodeActivations(activations, runLoop);

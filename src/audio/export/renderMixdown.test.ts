@@ -37,6 +37,7 @@ async function renderSignal(signal, stretch) {
       range: { startFrame: 0, endFrame: signal.length },
       stretch,
       signal: new AbortController().signal,
+      yieldThread: async () => {},
       onProgress: progress => progressValues.push(progress),
     },
   );

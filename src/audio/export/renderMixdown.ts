@@ -21,6 +21,7 @@ export interface MixdownOptions {
   range: FrameRange;
   stretch: Stretch;
   signal: AbortSignal;
+  yieldThread(): Promise<void>;
   /** Receives the completed fraction, from 0 to 1. */
   onProgress(progress: number): void;
 }
@@ -33,7 +34,7 @@ export function isIdentityStretch({ speed, pitchSemitones }: Stretch): boolean {
 export async function renderMixdown(
   writer: WavWriter,
   stretcher: OfflineStretcher,
-  { mix, range, stretch, signal, onProgress }: MixdownOptions,
+  { mix, range, stretch, signal, yieldThread, onProgress }: MixdownOptions,
 ): Promise<void> {
   const inputFrameCount = range.endFrame - range.startFrame;
   const outputFrameCount = getStretchedFrameCount(range, stretch.speed);
@@ -79,7 +80,13 @@ export async function renderMixdown(
       return writeOutput(block);
     });
   } else {
-    await stretchRange(stretcher, { range, stretch, readInput, writeOutput });
+    await stretchRange(stretcher, {
+      range,
+      stretch,
+      readInput,
+      writeOutput,
+      yieldThread,
+    });
   }
   await writer.finalizeFile();
 }

@@ -26,6 +26,8 @@ export interface StretchRangeOptions {
   /** The ranges overlap, and can extend beyond the song. */
   readInput(range: FrameRange): Promise<StereoSamples>;
   writeOutput(samples: StereoSamples): Promise<void>;
+  /** Separates the stretcher's copy of a segment, and the join, from reading and writing. */
+  yieldThread(): Promise<void>;
 }
 
 export function getStretchedFrameCount(
@@ -38,7 +40,7 @@ export function getStretchedFrameCount(
 /** Stretches `range` in segments, and writes exactly `getStretchedFrameCount` frames. */
 export async function stretchRange(
   stretcher: OfflineStretcher,
-  { range, stretch, readInput, writeOutput }: StretchRangeOptions,
+  { range, stretch, readInput, writeOutput, yieldThread }: StretchRangeOptions,
 ): Promise<void> {
   const { speed } = stretch;
   const segmentFrameCount = Math.min(
@@ -57,12 +59,14 @@ export async function stretchRange(
       startFrame: startFrame - PADDING_FRAME_COUNT,
       endFrame: endFrame + PADDING_FRAME_COUNT,
     });
+    await yieldThread();
     const stretched = await stretcher.stretchAudio(input, stretch);
 
     const nominalFrame = Math.round(PADDING_FRAME_COUNT / speed);
     const firstFrame: number = continuation
       ? joinSegment(continuation, stretched, nominalFrame)
       : nominalFrame;
+    await yieldThread();
     const frameCount = getOutputFrame(endFrame) - getOutputFrame(startFrame);
     await writeOutput(getStereoView(stretched, firstFrame, frameCount));
 

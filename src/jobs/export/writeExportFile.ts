@@ -11,6 +11,7 @@ import type { ExportFile, ExportTiming } from './exportPlan';
 import type { JobControl } from '../job';
 import { UnreadableInputError, type MixInput } from '../mixInputs';
 import { resolveUri } from '../storage/projectFiles';
+import { yieldThread } from '../yieldThread';
 
 /** The rest of an M4A file's progress is its encoding, which reports none. */
 const M4A_RENDERING_FRACTION = 0.85;
@@ -57,6 +58,7 @@ export async function writeExportFile(
       ...timing,
       mix: { tracks, clicks: [] },
       signal,
+      yieldThread: () => yieldThread(fileSystem, wavPath),
       onProgress: progress =>
         onProgress(isWav ? progress : progress * M4A_RENDERING_FRACTION),
     });
