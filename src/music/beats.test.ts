@@ -48,3 +48,11 @@ test('the next chord skips beats without a chord', () => {
 test('before the first beat, the next chord is the first one', () => {
   expect(findNextChord(createChart('C G'), -1)).toMatchObject({ root: 'C' });
 });
+
+test('the next chord at the end of a repeating loop is its first', () => {
+  const beats = createChart('C C G G F F D D');
+
+  const chord = findNextChord(beats, 5, { startMs: 1000, endMs: 3000 });
+
+  expect(chord).toMatchObject({ root: 'G' });
+});

@@ -1,4 +1,6 @@
 import type { Beat, Chord } from '../domain/chords';
+import type { TimeRange } from '../domain/loops';
+import { containsTime } from '../domain/selection';
 import { getPitchClass } from './keys';
 
 /** Beat intervals further than this fraction from the median are gaps or errors. */
@@ -104,11 +106,28 @@ export function findChordSpan(
   return { startIndex, endIndex };
 }
 
-/** Returns the first chord that starts after the beat at `index`, which may be -1. */
+/**
+ * Returns the first chord that starts after the beat at `index`, which may be -1.
+ * Inside `repeatingRange`, the search wraps as playback does.
+ */
 export function findNextChord(
   beats: readonly Beat[],
   index: number,
+  repeatingRange: TimeRange | null = null,
 ): Chord | undefined {
+  if (
+    repeatingRange &&
+    index >= 0 &&
+    containsTime(repeatingRange, beats[index].timeMs)
+  ) {
+    const loopBeats = beats.filter(({ timeMs }) =>
+      containsTime(repeatingRange, timeMs),
+    );
+    return findNextChord(
+      [...loopBeats, ...loopBeats],
+      loopBeats.indexOf(beats[index]),
+    );
+  }
   const startIndex = index < 0 ? 0 : findChordSpan(beats, index).endIndex;
   return beats.slice(startIndex).find(beat => beat.quality !== 'N');
 }

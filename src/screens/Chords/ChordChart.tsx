@@ -1,5 +1,7 @@
 import styled from 'styled-components/native';
+import { getRepeatingRange } from '../../domain/loops';
 import { findNextChord } from '../../music/beats';
+import { useLoopState } from '../../state/useLoops';
 import { Fill, Row } from '../../theme/primitives';
 import { SCREEN_MARGIN } from '../../theme/tokens';
 import { BeatGrid } from './BeatGrid';
@@ -10,6 +12,7 @@ import { useCurrentBeat } from './useCurrentBeat';
 /** The part of the Chords screen that follows playback. */
 export function ChordChart({ beats }: { beats: readonly ChartBeat[] }) {
   const { currentIndex } = useCurrentBeat(beats);
+  const repeatingRange = useLoopState(getRepeatingRange);
 
   return (
     <Fill $gap={8}>
@@ -17,7 +20,7 @@ export function ChordChart({ beats }: { beats: readonly ChartBeat[] }) {
         <DiagramCard title="Now" chord={beats[currentIndex]} color="accent" />
         <DiagramCard
           title="Next"
-          chord={findNextChord(beats, currentIndex)}
+          chord={findNextChord(beats, currentIndex, repeatingRange)}
           color="textPrimary"
         />
       </Diagrams>
