@@ -5,6 +5,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
+import { FlatList } from 'react-native';
 import {
   createTestServices,
   seedImportedProject,
@@ -87,6 +88,15 @@ test('search keeps only matching titles', async () => {
   await user.type(screen.getByLabelText('Search by title'), 'blue');
 
   expect(getTitles()).toEqual(['Blue Hour']);
+});
+
+test('a search scrolls to its best match', async () => {
+  const { user } = await renderLibrary();
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+  await user.paste(screen.getByLabelText('Search by title'), 'blue');
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
 });
 
 test('a search without results offers to show all songs', async () => {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -22,12 +22,19 @@ export function ProjectList({ query, onClearQuery }: ProjectListProps) {
   // Deferred, because a search or a new order replaces every row.
   const matches = useDeferredValue(useMatchingProjects(query));
   const [projectToDelete, setProjectToDelete] = useState<Project | null>(null);
+  const listRef = useRef<FlatList>(null);
+
+  // The best matches come first.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   return (
     <>
       <FlatList
+        ref={listRef}
         data={matches}
-        windowSize={5}
+        windowSize={3}
         initialNumToRender={8}
         maxToRenderPerBatch={3}
         renderItem={({ item }) => (
