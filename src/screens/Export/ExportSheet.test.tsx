@@ -50,6 +50,18 @@ test('selected base and detail tracks are shared together', async () => {
   ]);
 });
 
+test('All tracks selects every track, and then none', async () => {
+  await seedSeparatedProject(services);
+  await openExportSheet();
+  await pressControl('radio', 'Tracks');
+
+  await pressControl('checkbox', 'All tracks');
+  expect(screen.getByText('Export 6 tracks')).toBeOnTheScreen();
+
+  await pressControl('checkbox', 'All tracks');
+  expect(screen.getByText('Nothing selected')).toBeOnTheScreen();
+});
+
 test('export is disabled while no track is selected', async () => {
   await seedSeparatedProject(services);
   await openExportSheet();

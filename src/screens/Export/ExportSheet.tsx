@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { JobProgress } from '../../components/JobProgress';
@@ -88,12 +89,14 @@ export function ExportSheet() {
                   )}`
             }
             trailing={
-              <SegmentedControl
-                aria-label="Format"
-                options={EXPORT_FORMAT_OPTIONS}
-                value={format}
-                onChange={setFormat}
-              />
+              <FormatFrame>
+                <SegmentedControl
+                  aria-label="Format"
+                  options={EXPORT_FORMAT_OPTIONS}
+                  value={format}
+                  onChange={setFormat}
+                />
+              </FormatFrame>
             }
           />
           <Button
@@ -160,3 +163,7 @@ function getActionLabel({ mixdown, trackIds }: ExportRequest): string {
     ? 'Export 1 track'
     : `Export ${trackIds.length} tracks`;
 }
+
+const FormatFrame = styled.View`
+  min-width: 144px;
+`;

@@ -2,6 +2,7 @@ import styled from 'styled-components/native';
 import { DividedList } from '../../components/DividedList';
 import { ListRow } from '../../components/ListRow';
 import { TrackIcon } from '../../components/TrackIcon';
+import { useIsNarrow } from '../../components/windowSize';
 import { getEffectiveGain, getVisibleTracks } from '../../domain/mix';
 import { getBaseKind, TRACK_NAMES, type Track } from '../../domain/tracks';
 import { formatPercent, formatPitch, formatSpeed } from '../../format/numbers';
@@ -15,6 +16,7 @@ interface MixSummaryProps {
 
 /** What "Current mix" will contain. */
 export function MixSummary({ tracks, speed, pitchSemitones }: MixSummaryProps) {
+  const columnCount = useIsNarrow() ? 2 : 3;
   const visibleTracks = getVisibleTracks(tracks);
 
   return (
@@ -29,7 +31,12 @@ export function MixSummary({ tracks, speed, pitchSemitones }: MixSummaryProps) {
           {visibleTracks.map(track => {
             const gain = getEffectiveGain(track, visibleTracks);
             return (
-              <TrackCell key={track.id} $gap={8} accessible>
+              <TrackCell
+                key={track.id}
+                $gap={8}
+                $columnCount={columnCount}
+                accessible
+              >
                 <TrackIcon
                   kind={track.kind}
                   color={gain > 0 ? getBaseKind(track, tracks) : 'inactive'}
@@ -66,7 +73,7 @@ const TrackGrid = styled(Row)`
   padding-bottom: 8px;
 `;
 
-const TrackCell = styled(Row)`
-  width: 33.3%;
+const TrackCell = styled(Row)<{ $columnCount: number }>`
+  width: ${({ $columnCount }) => Math.floor(100 / $columnCount)}%;
   padding: 6px 0;
 `;

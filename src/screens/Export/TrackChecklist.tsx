@@ -29,9 +29,20 @@ export function TrackChecklist({
     parent,
     ...getChildTracks(parent, tracks),
   ]);
+  const areAllSelected = selectedIds.length === tracks.length;
 
   return (
     <DividedList>
+      <ListRow
+        role="checkbox"
+        aria-checked={areAllSelected}
+        title="All tracks"
+        leading={<Icon name="layers-triple-outline" color="accent" />}
+        trailing={<CheckMark isChecked={areAllSelected} />}
+        onPress={() =>
+          onChange(areAllSelected ? [] : orderedTracks.map(({ id }) => id))
+        }
+      />
       {orderedTracks.map(track => {
         const isSelected = selectedIds.includes(track.id);
         return (
@@ -49,18 +60,22 @@ export function TrackChecklist({
                 />
               </Indent>
             }
-            trailing={
-              <Icon
-                name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                color={isSelected ? 'accent' : 'textSecondary'}
-                size={24}
-              />
-            }
+            trailing={<CheckMark isChecked={isSelected} />}
             onPress={() => onChange(xor(selectedIds, [track.id]))}
           />
         );
       })}
     </DividedList>
+  );
+}
+
+function CheckMark({ isChecked }: { isChecked: boolean }) {
+  return (
+    <Icon
+      name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+      color={isChecked ? 'accent' : 'textSecondary'}
+      size={24}
+    />
   );
 }
 
