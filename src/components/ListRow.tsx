@@ -52,6 +52,6 @@ const TextColumn = styled(Fill)`
 `;
 
 const Content = styled(Row)`
-  min-height: 52px;
+  min-height: 48px;
   padding: 4px 0;
 `;

@@ -49,7 +49,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps) {
 
 const Frame = styled(Row)`
   min-height: 56px;
-  padding: 0 ${BAR_PADDING}px;
+  padding: ${BAR_PADDING}px;
 `;
 
 const EndMargin = styled.View`

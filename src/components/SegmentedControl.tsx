@@ -66,7 +66,7 @@ const Segment = styled(Touchable)<{ $isSelected: boolean }>`
   flex-shrink: 1;
   align-items: center;
   justify-content: center;
-  padding: 0 12px;
+  padding: 0 8px;
   border-radius: 3px;
   background-color: ${({ theme, $isSelected }) =>
     $isSelected ? theme.colors.accent : 'transparent'};

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -40,6 +40,7 @@ export function Sheet({
   const closeSheet = useCloseScreen();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
   const offsetY = useSharedValue(windowHeight);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offsetY.get() }],
@@ -105,6 +106,11 @@ export function Sheet({
           </GestureDetector>
           {isScrollable ? (
             <ScrollView
+              ref={scrollViewRef}
+              persistentScrollbar
+              onContentSizeChange={() =>
+                scrollViewRef.current?.flashScrollIndicators()
+              }
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
             >

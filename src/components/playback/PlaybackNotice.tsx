@@ -17,9 +17,14 @@ export function PlaybackNotice() {
   const isBaseTrackLost =
     error instanceof UnreadableInputError &&
     error.track?.parentTrackId === null;
+  if (isBaseTrackLost && !isSeparated) {
+    // The Player shows the progress or failure of the separation that restores it.
+    return null;
+  }
+
   return (
     <Notice message={error.message} detail={error.detail}>
-      {isBaseTrackLost && isSeparated && (
+      {isBaseTrackLost && (
         <Button
           icon="call-split"
           label="Separate again"

@@ -5,6 +5,7 @@ import { useOpenProject } from '../../state/useOpenProject';
 import { Caption, Fill, NumericText, Row } from '../../theme/primitives';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
+import { useIsNarrow } from '../windowSize';
 
 /** The running speed trainer's progress after `repeatCount` completed repeats. */
 export function TrainerStatus({ repeatCount }: { repeatCount: number }) {
@@ -13,6 +14,8 @@ export function TrainerStatus({ repeatCount }: { repeatCount: number }) {
   const stopTrainer = usePlaybackStore(state => state.stopTrainer);
   const { repeatsPerStep, targetSpeed } = trainer;
   const totalRepeatCount = countRepeatsToTarget(trainer);
+  const repeatNumber = (repeatCount % repeatsPerStep) + 1;
+  const prefix = useIsNarrow() ? '' : 'Repeat ';
   const isAtTarget = repeatCount >= totalRepeatCount;
 
   return (
@@ -23,9 +26,7 @@ export function TrainerStatus({ repeatCount }: { repeatCount: number }) {
             <Caption numberOfLines={1}>
               {isAtTarget
                 ? 'Target reached'
-                : `Repeat ${
-                    (repeatCount % repeatsPerStep) + 1
-                  } of ${repeatsPerStep}`}
+                : `${prefix}${repeatNumber} of ${repeatsPerStep}`}
             </Caption>
           </Fill>
           <NumericText $weight="semibold" aria-live="polite">

@@ -51,6 +51,6 @@ export function ChordControls() {
 
 const KeyButton = styled(Button)`
   flex: 1;
-  gap: 0;
+  gap: 2px;
   padding: 0 0 0 4px;
 `;

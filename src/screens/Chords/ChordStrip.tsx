@@ -8,8 +8,8 @@ import type { Job } from '../../state/jobStore';
 import { Caption, Fill, NumericText, Row } from '../../theme/primitives';
 import { RADII } from '../../theme/tokens';
 import { BEAT_CELL_HEIGHT } from './BeatCell';
-import { ScrollingBeats } from './ScrollingBeats';
 import { ChordModeButton } from './ChordModeButton';
+import { ScrollingBeats } from './ScrollingBeats';
 import { useAnalysis } from './useAnalysis';
 import { useChart } from './useChart';
 
@@ -20,7 +20,7 @@ export function ChordStrip() {
 
   if (beats.length > 0) {
     return (
-      <Row $gap={8}>
+      <Row $gap={4}>
         <ScrollingBeats beats={beats} />
         <ChordModeButton />
       </Row>

@@ -73,21 +73,32 @@ function SplitOptions({ track, kind, onSplit }: SplitOptionsProps) {
       title={`Split ${TRACK_NAMES[kind]}`}
       subtitle="Runs on this phone. Audio is never uploaded."
       footer={
-        job && isJobActive(job) ? (
-          <JobProgress title="Splitting" job={job} />
-        ) : (
-          <>
-            <FailureNotice kind={kind} splitError={job?.error} />
-            <Button
-              variant="primary"
-              isLarge
-              icon="call-split"
-              label={isSplit ? 'Split again' : 'Split'}
-              disabled={!isModelReady}
-              onPress={startSplit}
+        <>
+          {' '}
+          <ModelCard kind={kind} />
+          {isSplit && !job && (
+            <Notice
+              color="success"
+              message="Already split"
+              detail="Splitting again replaces these tracks."
             />
-          </>
-        )
+          )}
+          {job && isJobActive(job) ? (
+            <JobProgress title="Splitting" job={job} />
+          ) : (
+            <>
+              <FailureNotice kind={kind} splitError={job?.error} />
+              <Button
+                variant="primary"
+                isLarge
+                icon="call-split"
+                label={isSplit ? 'Split again' : 'Split'}
+                disabled={!isModelReady}
+                onPress={startSplit}
+              />
+            </>
+          )}
+        </>
       }
     >
       <PartList>
@@ -98,14 +109,6 @@ function SplitOptions({ track, kind, onSplit }: SplitOptionsProps) {
           </Part>
         ))}
       </PartList>
-      <ModelCard kind={kind} />
-      {isSplit && !job && (
-        <Notice
-          color="success"
-          message="Already split"
-          detail="Splitting again replaces these tracks."
-        />
-      )}
     </Sheet>
   );
 }

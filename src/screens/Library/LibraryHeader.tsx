@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
+import { useIsNarrow } from '../../components/windowSize';
 import { Fill, Row, Text } from '../../theme/primitives';
 import { SCREEN_MARGIN } from '../../theme/tokens';
 
@@ -14,6 +15,7 @@ interface LibraryHeaderProps {
 
 export function LibraryHeader({ onAdd, children }: LibraryHeaderProps) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
 
   return (
@@ -23,7 +25,7 @@ export function LibraryHeader({ onAdd, children }: LibraryHeaderProps) {
         <Fill>
           <Text
             role="heading"
-            $size="display"
+            $size={isNarrow ? 'title' : 'display'}
             $weight="light"
             numberOfLines={1}
           >

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { TextInput } from '../../components/TextField';
+import { useIsNarrow } from '../../components/windowSize';
 import { MAX_TITLE_LENGTH } from '../../domain/project';
 import { useSettingsStore } from '../../state/StoresContext';
 import { Row } from '../../theme/primitives';
@@ -16,6 +17,7 @@ interface SearchBarProps {
 
 export function SearchBar({ query, onChangeQuery }: SearchBarProps) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const sortLabel = useSettingsStore(
     state => SORT_OPTIONS[state.sortOrder].label,
   );
@@ -47,7 +49,7 @@ export function SearchBar({ query, onChangeQuery }: SearchBarProps) {
       <Button
         variant="neutral"
         icon="sort"
-        label={sortLabel}
+        label={isNarrow ? undefined : sortLabel}
         aria-label={`Sort: ${sortLabel}`}
         onPress={() => navigation.navigate('Sort')}
       />

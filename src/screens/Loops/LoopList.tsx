@@ -1,3 +1,4 @@
+import { startTransition, useEffect, useState } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { DeferredMount } from '../../components/DeferredMount';
@@ -5,6 +6,9 @@ import type { LoopSegment } from '../../domain/loops';
 import { useProjectStore } from '../../state/StoresContext';
 import { useLoopActions } from '../../state/useLoops';
 import { LOOP_ROW_HEIGHT, LoopRow } from './LoopRow';
+
+/** The sortable grid has no virtualization, so its rows are added in batches. */
+const BATCH_ROW_COUNT = 5;
 
 const renderLoop: SortableGridRenderItem<LoopSegment> = ({ item, index }) => (
   <LoopRow loop={item} index={index} />
@@ -14,6 +18,13 @@ export function LoopList() {
   const loops = useProjectStore(state => state.loops);
   const { moveLoop } = useLoopActions();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const [rowCount, setRowCount] = useState(BATCH_ROW_COUNT);
+
+  useEffect(() => {
+    if (rowCount < loops.length) {
+      startTransition(() => setRowCount(rowCount + BATCH_ROW_COUNT));
+    }
+  }, [rowCount, loops.length]);
 
   return (
     <Animated.ScrollView
@@ -23,7 +34,7 @@ export function LoopList() {
     >
       <DeferredMount>
         <Sortable.Grid
-          data={loops}
+          data={loops.slice(0, rowCount)}
           renderItem={renderLoop}
           scrollableRef={scrollViewRef}
           customHandle

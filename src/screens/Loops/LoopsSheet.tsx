@@ -3,6 +3,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { useIsNarrow } from '../../components/windowSize';
 import { getSaveError, MAX_LOOP_COUNT } from '../../domain/loops';
 import { formatTimeRange } from '../../format/time';
 import { useProjectStore } from '../../state/StoresContext';
@@ -37,6 +38,7 @@ function SaveControls({ isAtLimit }: { isAtLimit: boolean }) {
   const selection = useOpenProject(project => project.selection);
   const errorMessage = useLoopState(getSaveError);
   const { saveSelection } = useLoopActions();
+  const actionText = useIsNarrow() ? 'Save A/B' : 'Save A/B as a loop';
   const rangeSuffix = selection ? ` · ${formatTimeRange(selection)}` : '';
 
   return (
@@ -62,7 +64,7 @@ function SaveControls({ isAtLimit }: { isAtLimit: boolean }) {
         variant="primary"
         isLarge
         icon="plus"
-        label={`Save A/B as a loop${rangeSuffix}`}
+        label={actionText + rangeSuffix}
         disabled={selection === null || errorMessage !== null}
         onPress={saveSelection}
       />

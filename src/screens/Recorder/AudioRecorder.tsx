@@ -17,6 +17,7 @@ export function AudioRecorder() {
   const status = useTakeStore(state => state.status);
   const startTake = useTakeStore(state => state.startTake);
   const [levels, setLevels] = useState(INITIAL_LEVELS);
+  const hasStopped = status === 'stopped' || status === 'saving';
 
   function appendLevel(peak: number) {
     setLevels(previous => [...previous.slice(1), convertPeakToLevel(peak)]);
@@ -43,9 +44,11 @@ export function AudioRecorder() {
           <Caption $align="center">of {formatTime(MAX_DURATION_MS)}</Caption>
         </Column>
         <LevelHistory levels={status === 'ready' ? INITIAL_LEVELS : levels} />
-        <LevelMeter
-          level={status === 'recording' ? levels[levels.length - 1] : 0}
-        />
+        {!hasStopped && (
+          <LevelMeter
+            level={status === 'recording' ? levels[levels.length - 1] : 0}
+          />
+        )}
       </Display>
     </RecorderLayout>
   );

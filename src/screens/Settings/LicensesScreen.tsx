@@ -19,7 +19,7 @@ export function LicensesScreen() {
               <ListRow
                 key={name}
                 title={name}
-                subtitle={`${creators} · ${license}`}
+                subtitle={`${creators}\n${license}`}
               />
             ))}
           </DividedList>

@@ -11,9 +11,11 @@ import {
   SegmentedControl,
   type Option,
 } from '../../components/SegmentedControl';
+import { useIsNarrow } from '../../components/windowSize';
 import type { Settings } from '../../domain/settings';
 import type { ScreenProps } from '../../navigation/routes';
 import { useModelStore, useSettingsStore } from '../../state/StoresContext';
+import { Column, Text } from '../../theme/primitives';
 import { ClearHistoryButton } from './ClearHistoryButton';
 import { ModelList } from './ModelList';
 import { Section } from './Section';
@@ -88,23 +90,29 @@ function SettingRow<Name extends keyof Settings>({
 }: SettingRowProps<Name>) {
   const value = useSettingsStore((settings: Settings) => settings[name]);
   const updateSettings = useSettingsStore(state => state.updateSettings);
-
-  return (
-    <ListRow
-      title={title}
-      trailing={
-        <ControlFrame>
-          <SegmentedControl
-            aria-label={title}
-            options={options}
-            value={value}
-            onChange={nextValue => updateSettings({ [name]: nextValue })}
-          />
-        </ControlFrame>
-      }
+  const isNarrow = useIsNarrow();
+  const control = (
+    <SegmentedControl
+      aria-label={title}
+      options={options}
+      value={value}
+      onChange={nextValue => updateSettings({ [name]: nextValue })}
     />
   );
+
+  return isNarrow ? (
+    <StackedRow $gap={8}>
+      <Text $weight="medium">{title}</Text>
+      {control}
+    </StackedRow>
+  ) : (
+    <ListRow title={title} trailing={<ControlFrame>{control}</ControlFrame>} />
+  );
 }
+
+const StackedRow = styled(Column)`
+  padding: 8px 0 12px;
+`;
 
 const ControlFrame = styled.View`
   min-width: 188px;

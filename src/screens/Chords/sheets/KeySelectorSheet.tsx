@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { OptionGrid } from '../../../components/OptionGrid';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
+import { useIsNarrow } from '../../../components/windowSize';
 import { getChordDisplay, getSongKey } from '../../../music/chordDisplay';
 import { formatShortKey, listKeys, parseKey } from '../../../music/keys';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -29,6 +30,7 @@ export function KeySelectorSheet({ navigation }: ScreenProps<'KeySelector'>) {
   const songKey = useOpenProject(getSongKey);
   const { displayKey } = useOpenProject(getChordDisplay);
   const { startAnalysis } = useAnalysis();
+  const columnCount = useIsNarrow() ? 4 : 6;
   const [tab, setTab] = useState(songKey === null ? 'correct' : 'transpose');
 
   function correctKey(key: string) {
@@ -65,7 +67,7 @@ export function KeySelectorSheet({ navigation }: ScreenProps<'KeySelector'>) {
           <OptionGrid
             label="Show the chords in"
             options={listKeys(parseKey(displayKey).mode).map(createKeyOption)}
-            columnCount={6}
+            columnCount={columnCount}
             value={displayKey}
             onChange={key =>
               editProject({ displayKey: key, matchPitch: false })
@@ -78,7 +80,7 @@ export function KeySelectorSheet({ navigation }: ScreenProps<'KeySelector'>) {
           <OptionGrid
             label="The recording is in"
             options={ALL_KEYS.map(createKeyOption)}
-            columnCount={6}
+            columnCount={columnCount}
             value={songKey}
             onChange={correctKey}
           />

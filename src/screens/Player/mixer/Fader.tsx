@@ -38,6 +38,7 @@ export function Fader({
   const [freeSpace, setFreeSpace] = useState({ x: 0, width: Infinity });
   const initialVolume = useRef(volume);
   const isNarrow = useIsNarrow();
+  const isDetailTrack = track.parentTrackId !== null;
 
   const dragGesture = useHorizontalDrag({
     testID: `fader-${kind}`,
@@ -89,7 +90,7 @@ export function Fader({
           />
           <Labels>
             <Text
-              $size={isNarrow ? 'caption' : 'body'}
+              $size={isNarrow || isDetailTrack ? 'caption' : 'body'}
               $weight="medium"
               $color={textColor}
               numberOfLines={2}
@@ -140,7 +141,7 @@ const Bar = styled.View<{
 
 const Content = styled(Row)`
   min-height: ${MIN_TOUCH_SIZE}px;
-  padding: 0 8px;
+  padding: 4px 8px;
 `;
 
 const Labels = styled.View`

@@ -10,8 +10,8 @@ export function Mixer() {
   const baseTracks = useProjectStore(state => getBaseTracks(state.tracks));
   const presets = useMixPresets();
   return (
-    <Column>
-      <Column $gap={4}>
+    <Column $gap={4}>
+      <Column $gap={6}>
         {baseTracks.map(track => (
           <TrackGroup key={track.id} parent={track} />
         ))}

@@ -77,7 +77,7 @@ export const TrackGroup = memo(({ parent }: { parent: Track }) => {
         </DetailColumn>
       </Row>
       <Row>
-        <NestedRows $gap={4}>
+        <NestedRows $gap={6}>
           {(showDetail ? children : [parent]).map(track => (
             <TrackRow key={track.id} track={track} baseKind={baseKind} />
           ))}

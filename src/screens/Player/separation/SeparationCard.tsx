@@ -43,41 +43,46 @@ export function SeparationCard({ peaks }: { peaks: Uint8Array }) {
   }
 
   const hasFailed = projectState === 'failed';
+  const startButton = (
+    <Button
+      variant="primary"
+      isLarge
+      icon={hasFailed ? 'refresh' : 'call-split'}
+      label={hasFailed ? 'Retry' : 'Separate'}
+      onPress={() => separateProject(projectId)}
+    />
+  );
+
+  if (errorMessage !== null) {
+    return (
+      <Notice
+        color={hasFailed ? 'danger' : 'warning'}
+        message={errorMessage}
+        detail={
+          hasFailed ? job?.error?.detail : 'The app closed before it finished.'
+        }
+      >
+        {startButton}
+        {hasFailed && hasTracks && (
+          <Button
+            variant="neutral"
+            label="Keep the current tracks"
+            onPress={() => keepTracks(projectId)}
+          />
+        )}
+      </Notice>
+    );
+  }
   return (
     <Card $gap={16}>
-      {errorMessage === null ? (
-        <Column $gap={4}>
-          <Text role="heading" $size="heading" $weight="medium">
-            Split into six tracks
-          </Text>
-          <Caption>Runs on this phone, even offline.</Caption>
-        </Column>
-      ) : (
-        <Notice
-          color={hasFailed ? 'danger' : 'warning'}
-          message={errorMessage}
-          detail={
-            hasFailed
-              ? job?.error?.detail
-              : 'The app closed before it finished.'
-          }
-        />
-      )}
-      {!isShort && errorMessage === null && <TrackTiles />}
-      <Button
-        variant="primary"
-        isLarge
-        icon={hasFailed ? 'refresh' : 'call-split'}
-        label={hasFailed ? 'Retry' : 'Separate'}
-        onPress={() => separateProject(projectId)}
-      />
-      {hasFailed && hasTracks && (
-        <Button
-          variant="neutral"
-          label="Keep the current tracks"
-          onPress={() => keepTracks(projectId)}
-        />
-      )}
+      <Column $gap={4}>
+        <Text role="heading" $size="heading" $weight="medium">
+          Split into six tracks
+        </Text>
+        <Caption>Runs on this phone, even offline.</Caption>
+      </Column>
+      {!isShort && <TrackTiles />}
+      {startButton}
     </Card>
   );
 }

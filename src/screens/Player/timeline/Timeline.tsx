@@ -6,6 +6,7 @@ import { RANGE_BOUNDARIES } from '../../../domain/selection';
 import { useProjectStore } from '../../../state/StoresContext';
 import { useLoopState } from '../../../state/useLoops';
 import { Column } from '../../../theme/primitives';
+import { useAnalysis } from '../../Chords/useAnalysis';
 import { useIsShort } from '../useIsShort';
 import { RangeHandle } from './RangeHandle';
 import { SeekArea } from './SeekArea';
@@ -16,7 +17,7 @@ import { Waveform } from './Waveform';
 
 const WAVEFORM_HEIGHT = 64;
 
-/** Takes some of the space of the mixer, which an unseparated project lacks. */
+/** Used while the Player has neither a mixer nor a chord strip. */
 const TALL_WAVEFORM_HEIGHT = 100;
 
 /** The waveform with its gestures and handles, above the times and zoom buttons. */
@@ -34,7 +35,11 @@ export function Timeline({ peaks }: { peaks: Uint8Array }) {
   const hasResults = useProjectStore(
     state => state.tracks.length > 0 || state.chordEvents.length > 0,
   );
-  const height = isShort || hasResults ? WAVEFORM_HEIGHT : TALL_WAVEFORM_HEIGHT;
+  const isAnalyzing = useAnalysis().job !== undefined;
+  const height =
+    isShort || hasResults || isAnalyzing
+      ? WAVEFORM_HEIGHT
+      : TALL_WAVEFORM_HEIGHT;
   const storedRange = useLoopState(getLoopRange);
   const displayedRange = preview?.range ?? storedRange;
 
