@@ -1,11 +1,11 @@
 import { getButton } from '../support/preview';
-import { test } from './fixtures';
 import {
   removeStubs,
   restartWithRows,
   startApp,
   stubService,
-} from './serviceStubs';
+} from '../support/serviceStubs';
+import { test } from './fixtures';
 
 test('chords', async ({ page, app }) => {
   await startApp(page);

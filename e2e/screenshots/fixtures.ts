@@ -1,7 +1,7 @@
 import { test as baseTest, type Locator, type Page } from '@playwright/test';
 import { once } from 'es-toolkit';
 import { renderDemoSong } from '../../dev/demoSong/renderDemoSong';
-import { getButton, importFile } from '../support/preview';
+import { getButton, importFile, LONG_TIMEOUT } from '../support/preview';
 import { captureState } from './captureState';
 
 export const LONG_TITLE =
@@ -31,6 +31,11 @@ function createAppDriver(page: Page) {
         mimeType: 'audio/wav',
         buffer: getDemoSong(),
       }),
+
+    async importDemoVideo() {
+      await this.pressButtons('Add a song', 'Photo Library', 'Demo video');
+      await getButton(page, 'Separate').waitFor(LONG_TIMEOUT);
+    },
 
     async pressButtons(...names: (string | RegExp)[]) {
       for (const name of names) {

@@ -1,12 +1,12 @@
 import { encodeWav } from '../../dev/common/wavEncoder';
 import { getButton } from '../support/preview';
-import { LONG_TITLE, test } from './fixtures';
 import {
   removeStubs,
   restartWithRows,
   startApp,
   stubService,
-} from './serviceStubs';
+} from '../support/serviceStubs';
+import { LONG_TITLE, test } from './fixtures';
 
 const DAY_MS = 86_400_000;
 
@@ -46,8 +46,7 @@ test('library', async ({ page, app }) => {
     "UPDATE projects SET state = 'failed' WHERE rowid = 1",
     "UPDATE projects SET state = 'separated', originalKey = 'C major' WHERE rowid > 2",
   );
-  await app.pressButtons('Add a song', 'Photo Library', 'Demo video');
-  await getButton(page, 'Separate').waitFor();
+  await app.importDemoVideo();
   await stubService(page, 'fileSystem.appendBytes', 'pending', 6);
   await app.pressButtons('Separate', 'Back');
   await app.captureState('library-list', /Separating [1-9]/);
@@ -123,4 +122,9 @@ test('settings', async ({ page, app }) => {
 
   await app.pressButtons('Back', 'Licences and credits');
   await app.captureState('settings-licences', 'open licences');
+
+  await stubService(page, 'settingsStorage.setItem', 'reject');
+  await app.pressButtons('Back');
+  await app.pressControl('WAV');
+  await app.captureState('settings-save-failed', 'aren’t saved');
 });

@@ -1,11 +1,11 @@
 import { getButton } from '../support/preview';
-import { LONG_TITLE, test } from './fixtures';
 import {
   removeStubs,
   restartWithRows,
   startApp,
   stubService,
-} from './serviceStubs';
+} from '../support/serviceStubs';
+import { LONG_TITLE, test } from './fixtures';
 
 test('separation', async ({ page, app }) => {
   await startApp(page);
@@ -57,12 +57,8 @@ test('separation', async ({ page, app }) => {
 
 test('video', async ({ page, app }) => {
   await startApp(page);
-  await app.pressButtons(
-    'Add a song',
-    'Photo Library',
-    'Demo video',
-    'Separate',
-  );
+  await app.importDemoVideo();
+  await app.pressButtons('Separate');
   await page.getByTestId('waveform').click();
   await app.captureState('player-video', /BPM/);
 
@@ -112,7 +108,12 @@ test('practice', async ({ page, app }) => {
   await page.getByTestId('waveform').click({ position: { x: 220, y: 40 } });
   await app.captureState('player-practising');
 
-  await app.pressButtons('Zoom in');
+  await app.pressButtons('Chords');
+  await app.captureState('chords-looping', 'Next');
+  await app.pressButtons(/^Speed 0.75/);
+  await app.captureState('sheet-speed-and-pitch', 'In semitones');
+
+  await app.pressButtons('Close', 'Back', 'Zoom in');
   await app.captureState('player-zoomed');
 
   await app.pressButtons(/^Metronome/);
@@ -141,5 +142,5 @@ test('practice', async ({ page, app }) => {
       INSERT INTO loops SELECT value, id, 'Second half of the long guitar solo, ' || value, 0, 4000, 0.5, value FROM numbers, projects`,
   );
   await app.pressButtons(/^Harbor Lights,/, 'Loops');
-  await app.captureState('loops-limit-reached', '50 of 50 saved');
+  await app.captureState('loops-limit-reached', 'guitar solo, 50');
 });

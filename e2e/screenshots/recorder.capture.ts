@@ -1,5 +1,5 @@
+import { removeStubs, startApp, stubService } from '../support/serviceStubs';
 import { test } from './fixtures';
-import { removeStubs, startApp, stubService } from './serviceStubs';
 
 test('audio recorder', async ({ page, app }) => {
   await startApp(page);

@@ -1,6 +1,6 @@
 import { separateProject } from '../support/preview';
+import { removeStubs, startApp, stubService } from '../support/serviceStubs';
 import { LONG_TITLE, test } from './fixtures';
-import { removeStubs, startApp, stubService } from './serviceStubs';
 
 const MODEL_FILE_URL = '**/model-host/*.tflite';
 

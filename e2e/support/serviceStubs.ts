@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Services } from '../../src/services';
 import type { Database } from '../../src/services/database';
-import { openPreview } from '../support/preview';
+import { openPreview } from './preview';
 
 /** `pending` holds each call until the stub is removed, and then lets it through. */
 type Behavior = 'pending' | 'reject' | { result: unknown };
