@@ -13,7 +13,7 @@ from partwise_training.audio import SAMPLE_RATE, Samples
 from partwise_training.rendering.distributions import choose_item
 from partwise_training.rendering.library import Library, read_mono
 from partwise_training.rendering.opus import write_opus
-from partwise_training.rendering.song import render_song
+from partwise_training.rendering.song import PLAYERS, render_song
 from partwise_training.separation.prepare import find_stem_files
 from partwise_training.separation.sampler import RENDERED_SOURCE_PREFIX
 
@@ -28,8 +28,14 @@ def render_corpus(
     song_count: int = 400,
     first_seed: int = 0,
     seconds: Annotated[float, typer.Option(min=2)] = 12,
+    labels: Annotated[
+        list[str] | None, typer.Option("--label", help="Render these stems, not a random band.")
+    ] = None,
 ) -> None:
     """Render songs around the lead_vocal stems of STEM_DIRECTORIES. Existing songs are kept."""
+    if unknown_labels := sorted(set(labels or ()).difference(PLAYERS)):
+        message = f"got {unknown_labels}; expected any of {sorted(PLAYERS)}"
+        raise typer.BadParameter(message, param_hint="--label")
     stem_files = [file for directory in stem_directories for file in find_stem_files(directory)]
     takes = [file for file in stem_files if file.label == "lead_vocal" and not file.song]
     if not takes:
@@ -40,7 +46,7 @@ def render_corpus(
             rng = np.random.default_rng(seed)
             take = choose_item(rng, takes)
             singing = _read_excerpt(rng, take.path, seconds)
-            stems = render_song(rng, Library(library_directory), singing)
+            stems = render_song(rng, Library(library_directory), singing, labels)
             _write_song(output_directory, song_path, stems, take.license)
 
 

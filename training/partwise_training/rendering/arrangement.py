@@ -19,13 +19,17 @@ BOWED = Envelope(attack=0.08, release=0.3, swell=0.35)
 
 @dataclass(frozen=True)
 class Arrangement:
-    """The inputs of every part. The lead singer is `take` moved by `vocal_semitones`."""
+    """The inputs of every part.
+
+    The lead singer is `take` moved by `vocal_semitones`. Several sections may play `shared_melody`.
+    """
 
     library: Library
     chart: Chart
     groove: Groove
     take: VocalTake
     vocal_semitones: float
+    shared_melody: list[Note]
 
 
 def play_lines(

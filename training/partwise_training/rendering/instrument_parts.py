@@ -20,6 +20,7 @@ from partwise_training.rendering.synthesizer import design_synthesizer
 
 Pattern = Callable[[Generator, Chart], list[Note]]
 
+SHARED_MELODY_PROBABILITY = 0.45
 KEYBOARD_PATTERNS = (
     accompaniment.compose_pad,
     accompaniment.compose_comping,
@@ -166,7 +167,14 @@ def _render_section(
         lines = [choose_item(rng, patterns)(rng, song.chart)] * 2
     else:
         center = int(np.median(bank.root_pitches) + rng.integers(-4, 5))
-        notes = melody.compose_solo(rng, song.chart, center - 9, center + 9, rng.uniform(0.1, 0.6))
+        notes = _compose_section_melody(rng, song, center)
         voices = choose_item(rng, ((0,), (0,), (0,), (0, -2), (0, -2, -5)))
         lines = [melody.harmonize_line(song.chart, notes, scale_steps) for scale_steps in voices]
     return play_lines(rng, song, bank, lines, envelope)
+
+
+def _compose_section_melody(rng: Generator, song: Arrangement, center: int) -> list[Note]:
+    """Return a solo around the pitch `center`, or a line parallel to the other sections'."""
+    if rng.random() < SHARED_MELODY_PROBABILITY:
+        return melody.center_line(song.chart, song.shared_melody, center)
+    return melody.compose_solo(rng, song.chart, center - 9, center + 9, rng.uniform(0, 0.6))

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import replace
+from statistics import median
 
 import numpy as np
 from numpy.random import Generator
@@ -73,6 +74,12 @@ def harmonize_line(chart: Chart, notes: list[Note], scale_steps: int) -> list[No
     """Return the diatonic line `notes` moved by `scale_steps`."""
     scale = chart.list_scale(0, 127)
     return [replace(note, pitch=scale[scale.index(note.pitch) + scale_steps]) for note in notes]
+
+
+def center_line(chart: Chart, notes: list[Note], center: int) -> list[Note]:
+    """Move the diatonic line `notes` along the scale, to a median pitch near `center`."""
+    octaves = (center - median(note.pitch for note in notes)) / 12
+    return harmonize_line(chart, notes, round(octaves * len(MAJOR_SCALE)))
 
 
 def compose_riff(rng: Generator, chart: Chart, lowest: int, rhythm: str) -> list[Note]:

@@ -1,6 +1,6 @@
 """Chooses a band and renders its aligned stems at mix levels."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
 import numpy as np
@@ -12,6 +12,7 @@ from partwise_training.rendering.arrangement import Arrangement
 from partwise_training.rendering.chart import compose_chart
 from partwise_training.rendering.drums import read_groove
 from partwise_training.rendering.library import Library
+from partwise_training.rendering.melody import compose_solo
 from partwise_training.rendering.vocals import VocalTake, estimate_key
 
 PEAK_LEVEL = 0.8
@@ -45,13 +46,18 @@ PLAYERS = {
 }
 
 
-def render_song(rng: Generator, library: Library, singing: Samples) -> dict[str, Samples]:
-    """Return mono or stereo stems by label, as long as the mono recording `singing`."""
+def render_song(
+    rng: Generator, library: Library, singing: Samples, labels: Sequence[str] | None = None
+) -> dict[str, Samples]:
+    """Return mono or stereo stems by label, as long as the mono recording `singing`.
+
+    Without `labels`, the band is random.
+    """
     song = arrange_song(rng, library, singing)
     stems = {
         label: render_stem(rng, song, player)
         for label, player in PLAYERS.items()
-        if rng.random() < player.probability
+        if (label in labels if labels else rng.random() < player.probability)
     }
     peak = max((np.abs(stem).max() for stem in stems.values()), default=1)
     return {label: stem * np.float32(PEAK_LEVEL / peak) for label, stem in stems.items()}
@@ -75,4 +81,5 @@ def arrange_song(rng: Generator, library: Library, singing: Samples) -> Arrangem
     register_shift = np.clip(rng.uniform(52, 66) - np.median(take.contour), -9, 4)
     semitones = float(register_shift) if rng.random() < 0.7 else 0.0
     chart = compose_chart(rng, seconds, groove.tempo, estimate_key(take.contour + semitones))
-    return Arrangement(library, chart, groove, take, semitones)
+    shared_melody = compose_solo(rng, chart, 55, 73, expression=rng.uniform(0, 0.4))
+    return Arrangement(library, chart, groove, take, semitones, shared_melody)

@@ -43,3 +43,8 @@ def test_second_run_skips_existing_songs(render_one_song):
 def test_rejects_directories_without_singing(library, tmp_path):
     with pytest.raises(typer.BadParameter, match="lead_vocal"):
         render_corpus(library.directory, [tmp_path], tmp_path / "output")
+
+
+def test_rejects_an_unknown_label(library, tmp_path):
+    with pytest.raises(typer.BadParameter, match="kazoo"):
+        render_corpus(library.directory, [tmp_path], tmp_path / "output", labels=["kazoo"])

@@ -1,7 +1,7 @@
 from itertools import pairwise
 
 from partwise_training.rendering.chart import Note
-from partwise_training.rendering.melody import compose_solo, harmonize_line
+from partwise_training.rendering.melody import center_line, compose_solo, harmonize_line
 
 
 def test_solo_stays_in_the_key_and_range(rng, chart):
@@ -20,3 +20,9 @@ def test_harmony_uses_the_thirds_of_the_key(chart):
     harmony = harmonize_line(chart, [Note(0, 1, 60), Note(1, 1, 62)], scale_steps=2)
 
     assert [note.pitch for note in harmony] == [64, 65]
+
+
+def test_centered_line_stays_in_the_key(chart):
+    line = center_line(chart, [Note(0, 1, 60), Note(1, 1, 62), Note(2, 1, 64)], center=71)
+
+    assert [note.pitch for note in line] == [69, 71, 72]

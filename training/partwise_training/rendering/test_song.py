@@ -23,6 +23,10 @@ def test_stems_do_not_clip(rng, library):
     assert max(np.abs(stem).max() for stem in stems.values()) < 1
 
 
+def test_labels_select_the_stems(rng, library):
+    assert set(render_song(rng, library, SINGING, ["brass", "sax"])) == {"brass", "sax"}
+
+
 def test_incomplete_library_error_names_the_missing_files(rng, tmp_path):
     with pytest.raises(FileNotFoundError, match="grooves"):
         render_song(rng, Library(tmp_path), SINGING)
