@@ -11,24 +11,34 @@ from typing import Annotated
 import torch
 import typer
 
+from partwise_training.distributed import join_process_group
 from partwise_training.separation.backends import Backend, separate_with_app, separate_with_pytorch
 from partwise_training.separation.base_task import BASE_TASK
+from partwise_training.separation.base_training import BaseTrainer
 from partwise_training.separation.batches import BatchOptions
 from partwise_training.separation.corpus import load_corpus
 from partwise_training.separation.detail_tasks import DETAIL_TASKS, DetailTaskName
 from partwise_training.separation.detail_training import DetailTrainer
 from partwise_training.separation.evaluate import CONDITIONS, read_songs, score_songs
 from partwise_training.separation.evaluate_details import pair_stems, read_recordings, score_clips
+from partwise_training.separation.low_band_training import LowBandTrainer
 from partwise_training.separation.prepare import prepare_corpus
-from partwise_training.separation.separator import Separator, load_separator
+from partwise_training.separation.self_training import label_mixtures
+from partwise_training.separation.separator import (
+    BaseSeparator,
+    DetailSeparator,
+    create_separator,
+    load_separator,
+)
 from partwise_training.separation.task import Task
-from partwise_training.separation.train import Trainer
+from partwise_training.separation.train import Model
 
-DEFAULT_BATCH_SIZE, DEFAULT_HOP_COUNT = (24, 128) if torch.cuda.is_available() else (4, 48)
+DEFAULT_BATCH_SIZE, DEFAULT_HOP_COUNT = (24, 128) if torch.cuda.is_available() else (4, 64)
 DETAIL_HOP_COUNT = 32
 
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 InputDirectory = Annotated[Path, typer.Argument(exists=True, file_okay=False)]
+InputDirectories = Annotated[list[Path], typer.Argument(exists=True, file_okay=False)]
 OptionalFile = Annotated[Path | None, typer.Option(exists=True, dir_okay=False)]
 Share = Annotated[float, typer.Option(min=0, max=1)]
 
@@ -39,9 +49,12 @@ def select_device() -> torch.device:
     return torch.device("cuda" if torch.cuda.is_available() else "cpu")
 
 
-def open_separator(task: Task, checkpoint: Path | None) -> Separator:
+def open_separator(task: Task, checkpoint: Path | None, model_type: type[Model]) -> Model:
     """Return the model in `checkpoint`, or an untrained model for `task`."""
-    return load_separator(checkpoint) if checkpoint else Separator(task.tracks, task.size)
+    model = load_separator(checkpoint) if checkpoint else create_separator(task.tracks, task.size)
+    if not isinstance(model, model_type):
+        raise typer.BadParameter(f"{checkpoint} is not a checkpoint of the {task.name} model")
+    return model
 
 
 def select_backend(task: Task, checkpoint: Path | None) -> Backend:
@@ -52,7 +65,7 @@ def select_backend(task: Task, checkpoint: Path | None) -> Backend:
 
 @app.command("prepare")
 def run_preparation(
-    directories: Annotated[list[Path], typer.Argument(exists=True, file_okay=False)],
+    directories: InputDirectories,
     output_directory: Annotated[Path, typer.Option()],
     exclude_non_commercial: bool = False,
 ) -> None:
@@ -62,25 +75,40 @@ def run_preparation(
     print(f"{len(recordings)} recordings, {hours:.1f} hours")
 
 
+@app.command("label")
+def run_labelling(
+    checkpoint: InputFile,
+    directories: InputDirectories,
+    output_directory: Annotated[Path, typer.Option()],
+) -> None:
+    """Separate solo/mixture/SOURCE/* of each directory into model-labelled stems."""
+    label_mixtures(load_separator(checkpoint), directories, output_directory)
+
+
 @app.command("train")
 def run_training(
     corpus_directory: InputDirectory,
     output_checkpoint: Path,
     minutes: Annotated[float, typer.Option(min=0.001)] = 9.0,
     resume_from: OptionalFile = None,
-    learning_rate: float = 0.004,
+    learning_rate: float = 0.003,
     batch_size: Annotated[int, typer.Option(min=1)] = DEFAULT_BATCH_SIZE,
     hop_count: Annotated[
         int, typer.Option(min=4, help="Crop length in 46 ms hops.")
     ] = DEFAULT_HOP_COUNT,
     rendered_share: Share = 0.35,
     self_training_share: Share = 0.0,
+    low_band_only: Annotated[bool, typer.Option(help="Freeze the full-band networks.")] = False,
+    freeze_normalization: bool = False,
 ) -> None:
     """Train the base model for a fixed wall time, on CUDA when it is available."""
-    separator = open_separator(BASE_TASK, resume_from)
+    separator = open_separator(BASE_TASK, resume_from, BaseSeparator)
     options = BatchOptions(batch_size, hop_count, rendered_share, self_training_share)
     corpus = load_corpus(corpus_directory, select_device())
-    trainer = Trainer(separator, BASE_TASK, corpus, options)
+    trainer_type = LowBandTrainer if low_band_only else BaseTrainer
+    trainer = trainer_type(separator, BASE_TASK, corpus, options)
+    if freeze_normalization:
+        trainer.freeze_normalization()
     trainer.train(60 * minutes, learning_rate, output_checkpoint)
 
 
@@ -98,7 +126,8 @@ def run_detail_training(
 ) -> None:
     """Train a detail model on inputs with the leakage of BASE_CHECKPOINT."""
     task = DETAIL_TASKS[task_name]
-    separator, base = open_separator(task, resume_from), load_separator(base_checkpoint)
+    separator = open_separator(task, resume_from, DetailSeparator)
+    base = load_separator(base_checkpoint)
     options = BatchOptions(batch_size, DETAIL_HOP_COUNT, rendered_share, self_training_share=0)
     corpus = load_corpus(corpus_directory, select_device())
     trainer = DetailTrainer(separator, task, corpus, options, base)
@@ -143,4 +172,5 @@ if __name__ == "__main__":
     logging.getLogger("partwise_training").setLevel(logging.INFO)
     torch.set_float32_matmul_precision("high")
     torch.set_flush_denormal(True)
+    join_process_group()
     app()

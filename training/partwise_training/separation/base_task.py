@@ -1,5 +1,6 @@
 """The six-stem task."""
 
+from partwise_training.separation.hybrid_network import HybridNetworkSize
 from partwise_training.separation.network import NetworkSize
 from partwise_training.separation.task import Part, Production, Task
 
@@ -40,11 +41,17 @@ BASE_TASK = Task(
         Part(("guitar",), ELECTRIC_GUITAR_LABELS, 0.55, -2.0, ELECTRIC_GUITAR),
         Part(("guitar",), ELECTRIC_GUITAR_LABELS, 0.2, -4.0, ELECTRIC_GUITAR),
         Part(("guitar",), ("acoustic_guitar",), 0.25, -3.0, ACOUSTIC_GUITAR),
-        Part(("piano",), ("piano",), 0.3, -4.0, PIANO),
+        Part(("piano",), ("piano",), 0.38, -4.0, PIANO),
         Part(("other",), OTHER_LABELS, 0.35, -4.0, OTHER),
         Part(("other",), OTHER_LABELS, 0.1, -6.0, OTHER),
         Part(HARMONIC_TRACKS, (HARMONIC_LABEL,), 0.25, -1.0, SUBMIX),
         Part(INSTRUMENT_TRACKS, ("accompaniment",), 0.1, 3.0, SUBMIX),
     ),
-    size=NetworkSize(channel_counts=(16, 24, 48, 128), block_count=4),
+    size=HybridNetworkSize(
+        full_band=NetworkSize(channel_counts=(16, 24, 48, 128), block_count=4),
+        low_band=NetworkSize(channel_counts=(32, 64, 96, 160), block_count=3),
+    ),
+    aligned_share=0.55,
+    solo_weight=2.5,
+    mean_crop_capacity=5.0,
 )

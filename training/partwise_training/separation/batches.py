@@ -9,7 +9,7 @@ from partwise_training.separation.base_task import BASE_TASK
 from partwise_training.separation.corpus import Corpus
 from partwise_training.separation.filters import draw_reverb_responses
 from partwise_training.separation.mixer import plan_batch, render_tracks
-from partwise_training.separation.sampler import CropSampler, Origin
+from partwise_training.separation.sampler import CropSampler, Origin, get_origin
 from partwise_training.separation.task import Part, Task
 from partwise_training.separation.transform import HOP_LENGTH
 
@@ -41,6 +41,9 @@ def list_accompaniment_parts(task: Task) -> list[Part]:
 
 class BatchSource:
     def __init__(self, corpus: Corpus, task: Task, options: BatchOptions) -> None:
+        origins = set(map(get_origin, corpus.recordings))
+        if options.self_training_share > 0 and Origin.MODEL_LABELLED not in origins:
+            raise ValueError("self_training_share needs stems from the label command in the corpus")
         self._samples, self._task, self._batch_size = corpus.samples, task, options.batch_size
         frame_count = options.hop_count * HOP_LENGTH
         shares = {
@@ -49,12 +52,10 @@ class BatchSource:
             Origin.MODEL_LABELLED: options.self_training_share,
         }
         parts = [*task.parts, *list_accompaniment_parts(task)]
-        self._sampler = CropSampler(corpus.recordings, parts, shares, frame_count)
+        self._sampler = CropSampler(corpus.recordings, parts, shares, frame_count, task.solo_weight)
         reverb_count = REVERB_COUNT_PER_MIXTURE * options.batch_size
         reverbs = draw_reverb_responses(reverb_count, frame_count, corpus.samples.device)
         self._reverbs = torch.view_as_real(reverbs).clone()
-        # Self-training changes the corpus length, which must not cause a recompilation.
-        torch._dynamo.mark_dynamic(self._samples, 0)
         self._render_tracks = torch.compile(render_tracks, disable=not corpus.samples.is_cuda)
 
     @torch.no_grad()

@@ -7,12 +7,16 @@ import torch
 
 from partwise_training.audio import SAMPLE_RATE, write_audio
 from partwise_training.separation.base_task import BASE_TASK
+from partwise_training.separation.batches import BatchOptions
 from partwise_training.separation.corpus import load_corpus
+from partwise_training.separation.hybrid_network import HybridNetworkSize
 from partwise_training.separation.network import NetworkSize
 from partwise_training.separation.prepare import prepare_corpus
-from partwise_training.separation.separator import Separator
+from partwise_training.separation.separator import BaseSeparator
 
-SMALL_TASK = replace(BASE_TASK, size=NetworkSize((8, 8, 16, 16), block_count=1))
+SMALL_NETWORK = NetworkSize((8, 8, 16, 16), block_count=1)
+SMALL_TASK = replace(BASE_TASK, size=HybridNetworkSize(SMALL_NETWORK, SMALL_NETWORK))
+SMALL_BATCH = BatchOptions(batch_size=2, hop_count=4, rendered_share=0.3, self_training_share=0.0)
 STEM_FREQUENCIES = {
     "songs/song/bass.wav": 80,
     "songs/song/lead_vocal.wav": 1500,
@@ -49,6 +53,7 @@ def corpus(stems_directory, tmp_path):
 def separator():
     """An untrained model whose masks differ strongly between tracks."""
     torch.manual_seed(0)
-    model = Separator(SMALL_TASK.tracks, SMALL_TASK.size)
+    model = BaseSeparator(SMALL_TASK.tracks, SMALL_TASK.size)
     torch.nn.init.normal_(model.network.bands.output.weight, std=2.0)
+    torch.nn.init.normal_(model.network.low_band.output.weight, std=0.5)
     return model.eval().requires_grad_(False)

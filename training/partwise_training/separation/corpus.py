@@ -1,7 +1,7 @@
 """Decoded training audio: one int16 array and an index of the recordings in it."""
 
 import json
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
@@ -33,10 +33,6 @@ class Recording:
 class Corpus:
     samples: Tensor  # int16, [frame_count, 2]
     recordings: list[Recording]
-
-    def concatenate(self, other: "Corpus") -> "Corpus":
-        moved = [replace(each, offset=each.offset + len(self.samples)) for each in other.recordings]
-        return Corpus(torch.cat([self.samples, other.samples]), self.recordings + moved)
 
 
 def measure_activity(samples: Tensor) -> tuple[float, list[int]]:

@@ -5,11 +5,12 @@ import math
 import torch
 from torch import Tensor
 
-from partwise_training.separation.batches import BatchOptions, BatchSource
+from partwise_training.separation.batches import BatchOptions
 from partwise_training.separation.corpus import Corpus
 from partwise_training.separation.features import BAND_WIDTHS, describe_levels
+from partwise_training.separation.masks import StereoMasks
 from partwise_training.separation.remixer import Remixer
-from partwise_training.separation.separator import Separator, StereoMasks
+from partwise_training.separation.separator import DetailSeparator, Separator
 from partwise_training.separation.task import Task
 from partwise_training.separation.train import Trainer
 
@@ -52,24 +53,23 @@ def compute_expected_error(masks: StereoMasks, statistics: Tensor) -> Tensor:
     )
 
 
-class DetailTrainer(Trainer):
+class DetailTrainer(Trainer[DetailSeparator]):
     """The frozen `base` model adds its leakage to some of the mixtures."""
 
     def __init__(
         self,
-        separator: Separator,
+        separator: DetailSeparator,
         task: Task,
         corpus: Corpus,
         options: BatchOptions,
         base: Separator,
     ) -> None:
-        super().__init__(separator, task, corpus, options)
-        self._remixer = Remixer(corpus, task, options, base.to(corpus.samples.device))
+        device = corpus.samples.device
+        super().__init__(separator.to(device), task, separator)
+        self._remixer = Remixer(corpus, task, options, base.to(device))
 
-    def _create_batch_source(self) -> BatchSource:
-        return self._remixer
-
-    def _compute_loss(self, tracks: Tensor, routing: Tensor) -> Tensor:
+    def _compute_batch_loss(self) -> Tensor:
+        tracks, routing = self._remixer.draw_batch()
         features, stereo_width = simulate_features(tracks)
         features[:, :2] += LEVEL_FEATURE_DEVIATION * torch.randn_like(features[:, :1, :1, :1])
         masks = self._separator.predict_masks(features, stereo_width)

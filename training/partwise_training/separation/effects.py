@@ -8,6 +8,7 @@ from torch import Tensor
 
 from partwise_training.audio import SAMPLE_RATE
 
+INTERPOLATION_TAP_COUNT = 4
 ENVELOPE_BLOCK_LENGTH = 256
 ENVELOPE_BLOCK_COUNT = 16
 
@@ -29,18 +30,23 @@ def measure_rms(audio: Tensor) -> Tensor:
     return (audio.square().mean(dim=(1, 2), keepdim=True) + 1e-10).sqrt()
 
 
-def read_crops(samples: Tensor, offsets: Tensor, frame_counts: Tensor, positions: Tensor) -> Tensor:
-    """Interpolate corpus `samples` at fractional `positions` within each looped recording."""
-    whole = positions.floor()
-    fraction = (positions - whole).float()
+def read_crops(
+    samples: Tensor, offsets: Tensor, frame_counts: Tensor, starts: Tensor, positions: Tensor
+) -> Tensor:
+    """Interpolate each looped recording of `samples` at fractional `positions` after `starts`."""
+    whole = positions.int()
+    fraction = positions - whole
+    frames = (whole + starts.int()) % (frame_counts.int() - (INTERPOLATION_TAP_COUNT - 1))
     channels = torch.arange(2, device=samples.device)[:, None]
+    indices = torch.add(2 * offsets + channels, frames, alpha=2).flatten()
     before, start, end, after = (
-        samples[offsets + (whole.int() + tap) % frame_counts.int(), channels].float()
-        for tap in (-1, 0, 1, 2)
+        samples[tap:].flatten().index_select(0, indices).view_as(positions).float()
+        for tap in range(INTERPOLATION_TAP_COUNT)
     )
-    cubic = 3 * (start - end) + after - before
-    quadratic = 2 * before - 5 * start + 4 * end - after
-    return start + 0.5 * fraction * (end - before + fraction * (quadratic + fraction * cubic))
+    # A Catmull-Rom spline: the straight line from start to end, bent by the curvature at both.
+    slope = end - start
+    curvature = torch.lerp(slope - start + before, after - end - slope, fraction)
+    return start.addcmul_(fraction, slope.addcmul_(fraction - 1, curvature, value=0.5))
 
 
 def draw_doubling_delays(probability: Tensor, frame_count: int) -> Tensor:

@@ -1,5 +1,6 @@
 """The app's model contract: one int16 chunk in, one int16 chunk out per track."""
 
+from itertools import islice
 from pathlib import Path
 
 import torch
@@ -26,10 +27,9 @@ class ChunkSeparator(nn.Module):
     def forward(self, mixture: Tensor) -> tuple[Tensor, ...]:
         remainder = mixture.float()
         spectrum = self.separator.transform.compute_spectrum(remainder.T[None])
-        masks = self.separator.estimate_masks(spectrum)
+        spectra = self.separator.estimate_spectra(spectrum)
         tracks = []
-        for index in range(len(self.separator.tracks) - 1):
-            track_spectrum = self.separator.apply_mask(spectrum, masks, index)
+        for track_spectrum in islice(spectra, len(self.separator.tracks) - 1):
             estimate = self.separator.transform.compute_audio(track_spectrum)[0].T
             estimate = estimate.round().clamp(INT16_MINIMUM, INT16_MAXIMUM)
             next_remainder = (remainder - estimate).clamp(INT16_MINIMUM, INT16_MAXIMUM)

@@ -3,7 +3,9 @@
 import torch
 from torch import Tensor
 
-from partwise_training.separation.separator import Separator, StereoMasks
+from partwise_training.separation.low_band import LOW_BIN_COUNT
+from partwise_training.separation.masks import StereoMasks
+from partwise_training.separation.separator import BaseSeparator, Separator
 
 SPECTRUM_DIMENSIONS = (-4, -3, -2, -1)
 MAGNITUDE_LOSS_WEIGHT = 2.0
@@ -30,7 +32,7 @@ def add_parent_leakage(spectra: Tensor, base: Separator, parent: str) -> Tensor:
     in proportion to each child's power, so that they include its leakage and its gaps.
     """
     mixture, children = spectra.sum(dim=1), spectra[:, :-1]
-    estimate = base.apply_mask(mixture, base.estimate_masks(mixture), base.tracks.index(parent))
+    estimate = list(base.estimate_spectra(mixture))[base.tracks.index(parent)]
     power = children.square().sum(dim=2, keepdim=True)
     power = power + CHILD_POWER_FLOOR * power.mean(dim=SPECTRUM_DIMENSIONS, keepdim=True) + 1e-12
     leaky = estimate.unsqueeze(1) * power / power.sum(dim=1, keepdim=True)
@@ -81,19 +83,46 @@ def compute_error_power(
     ).clamp(min=0)
 
 
-def compute_loss(separator: Separator, targets: Tensor, routing: Tensor) -> Tensor:
+def route_tracks(routing: Tensor, values: Tensor) -> Tensor:
+    """Sum the tracks of `values` [batch, track, ...] that share a target."""
+    return (routing @ values.flatten(2)).view(values.shape)
+
+
+def route_masks(routing: Tensor, masks: StereoMasks) -> StereoMasks:
+    return StereoMasks(*(route_tracks(routing, mask) for mask in masks))
+
+
+def compute_low_band_error_power(
+    masks: StereoMasks, corrections: Tensor, target_bins: Tensor
+) -> Tensor:
+    """Return the error power of the low bins, whose estimates include `corrections`."""
+    mixture = target_bins.sum(dim=1, keepdim=True)
+    direct, cross = (mask[:, :, None, :LOW_BIN_COUNT] for mask in masks)
+    errors = direct * mixture + cross * mixture.flip(4) + corrections - target_bins
+    return errors.square().sum(dim=(2, 4))
+
+
+def reduce_error_power(
+    power: Tensor, band_shares: Tensor, remaining_power: Tensor | float = 0.0
+) -> Tensor:
     """Return the RMS plus the mean magnitude of each track's error, summed over the tracks.
 
     The RMS term follows the SDR metric and drives an absent track to silence. The magnitude term
-    gives quiet high frequencies more weight. `routing` [batch, target, track] sums the estimates
-    that share a target.
+    gives quiet high frequencies more weight. `remaining_power` [batch, track] is the weighted
+    error of any bands that `power` [batch, track, band, frame] leaves out.
     """
-    mixture = targets.sum(dim=1)
-    masks = StereoMasks(
-        *((routing @ mask.flatten(2)).view_as(mask) for mask in separator.estimate_masks(mixture))
-    )
-    power = 0.5 * compute_error_power(separator, masks, mixture, targets)
-    band_shares = separator.features.band_shares
-    rms = ((power.mean(dim=3) * band_shares).sum(dim=2) + RMS_POWER_FLOOR).sqrt()
-    magnitude = ((power + MAGNITUDE_POWER_FLOOR).sqrt().mean(dim=3) * band_shares).sum(dim=2)
+    rms = (0.5 * (power.mean(dim=3) @ band_shares + remaining_power) + RMS_POWER_FLOOR).sqrt()
+    magnitude = (0.5 * power + MAGNITUDE_POWER_FLOOR).sqrt().mean(dim=3) @ band_shares
     return (rms + MAGNITUDE_LOSS_WEIGHT * magnitude).sum(dim=1).mean()
+
+
+def compute_loss(separator: BaseSeparator, targets: Tensor, routing: Tensor) -> Tensor:
+    """`routing` [batch, target, track] sums the estimates that share a target."""
+    mixture = targets.sum(dim=1)
+    masks, corrections = separator.estimate_filters(mixture)
+    masks, corrections = route_masks(routing, masks), route_tracks(routing, corrections)
+    target_bins = separator.low_band_filter.select_bins(targets)
+    low_power = compute_low_band_error_power(masks, corrections, target_bins)
+    high_power = compute_error_power(separator, masks, mixture, targets)[:, :, LOW_BIN_COUNT:]
+    power = torch.cat([low_power, high_power], dim=2)
+    return reduce_error_power(power, separator.features.band_shares)

@@ -85,10 +85,10 @@ def plan_batch(sampler: CropSampler, task: Task, batch_size: int) -> tuple[Tenso
 
 def _render_sources(samples: Tensor, table: CropTable, frame_count: int) -> tuple[Tensor, ...]:
     """Return driven and compressed crops, their target RMS, and which of them need a cabinet."""
-    frames = torch.arange(frame_count, device=samples.device, dtype=torch.float64)
+    frames = torch.arange(frame_count, device=samples.device)
     delays = effects.draw_doubling_delays(table.doubling_probability, frame_count)
-    positions = table.start + table.step * (frames + delays)
-    audio = effects.read_crops(samples, table.offset, table.frame_count, positions)
+    positions = table.step * (frames + delays)
+    audio = effects.read_crops(samples, table.offset, table.frame_count, table.start, positions)
     target_rms = table.gain * measure_rms(audio)
     is_driven = draw_flags(audio, table.drive_probability)
     audio = torch.where(is_driven, effects.apply_drive(audio, table.maximum_drive_db), audio)
@@ -117,7 +117,7 @@ def render_tracks(
     `rows` comes from `plan_batch`; `reverbs` is the real view of `draw_reverb_responses`.
     """
     columns = rows.T[:, :, None, None]
-    table = CropTable(*columns[:4].long(), *columns[4:6], *columns[6:].float())
+    table = CropTable(*columns[:5].long(), *columns[5:].float())
     mixture_indices = table.mixture_index.flatten()
     audio, target_rms, has_cabinet = _render_sources(samples, table, 2 * (reverbs.shape[2] - 1))
 

@@ -10,8 +10,6 @@ import torch
 import torch.nn.functional as F
 from torch import Tensor, nn
 
-from partwise_training.separation.features import BAND_COUNT, FEATURE_COUNT
-
 # (band, frame) downsampling factors between consecutive levels.
 STRIDES = ((2, 1), (2, 2), (4, 1))
 HEAD_WIDTH = 32
@@ -19,7 +17,7 @@ HEAD_WIDTH = 32
 
 @dataclass(frozen=True)
 class NetworkSize:
-    """Channel counts at 384, 192, 96 and 24 bands, and the number of bottleneck blocks."""
+    """The channel count of each level, from the finest, and the number of bottleneck blocks."""
 
     channel_counts: tuple[int, int, int, int]
     block_count: int
@@ -109,23 +107,24 @@ class BottleneckBlock(nn.Module):
 
 
 class MaskNetwork(nn.Module):
-    """Maps [batch, FEATURE_COUNT, band, frame] to [batch, output_count, band, frame].
+    """Maps [batch, input_count, band, frame] to [batch, output_count, band, frame].
 
     The frame count must be even.
     """
 
-    def __init__(self, size: NetworkSize, output_count: int) -> None:
+    def __init__(
+        self, size: NetworkSize, band_count: int, input_count: int, output_count: int
+    ) -> None:
         super().__init__()
         first_count, *_, last_count = size.channel_counts
         self.input = _append_activation(
-            nn.Conv2d(FEATURE_COUNT, first_count, 3, padding=1, bias=False)
+            nn.Conv2d(input_count, first_count, 3, padding=1, bias=False)
         )
         self.encoders, self.downsamplers = nn.ModuleList(), nn.ModuleList()
         self.upsamplers, self.decoders = nn.ModuleList(), nn.ModuleList()
         self.band_embeddings = nn.ParameterList()
-        band_count = BAND_COUNT
         for (outer, inner), stride in zip(pairwise(size.channel_counts), STRIDES, strict=True):
-            is_first_level = band_count == BAND_COUNT
+            is_first_level = not self.encoders
             band_count //= stride[0]
             self.encoders.append(nn.Identity() if is_first_level else ResidualConvolution(outer))
             self.downsamplers.append(

@@ -123,7 +123,8 @@ class PitchNetwork(nn.Module):
     def _create_constant(values: Tensor) -> Tensor:
         return nn.Buffer(values.contiguous(), persistent=False)
 
-    def forward(self, features: Tensor) -> Tensor:
+    def forward(self, features: Tensor, context: Tensor | float = 0.0) -> Tensor:
+        """`context` [batch, frame, pitch, channel] is added to the candidates' descriptions."""
         mid, side, pan = features[:, :INPUT_FEATURE_COUNT].transpose(2, 3).unbind(1)
         level = torch.maximum(mid, side)
         loudness = level.exp()  # The fourth root of the power.
@@ -131,7 +132,7 @@ class PitchNetwork(nn.Module):
         peakiness = (loudness @ self.envelope_filters).log() - envelope
 
         pitches, dominance = self._describe_pitches(loudness, side - mid)
-        pitches = self._convolve(0, pitches)
+        pitches = self._convolve(0, pitches + context)
         attention = (ATTENTION_SHARPNESS * dominance).softmax(dim=2).unsqueeze(2)
         summary = [envelope, 8 * peakiness, pitches.mean(dim=2), (attention @ pitches).squeeze(2)]
         frames = self.frame_input(torch.cat(summary, dim=2)).relu()

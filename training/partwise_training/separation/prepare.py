@@ -84,6 +84,7 @@ def prepare_corpus(
 ) -> list[Recording]:
     """Decode every audible stem of `directories` into `output_directory`."""
     files = [file for directory in directories for file in find_stem_files(directory)]
+    files = [file for file in files if file.label != UNLABELLED]
     if exclude_non_commercial:
         files = list(filter(_allows_commercial_use, files))
     if not files:

@@ -47,18 +47,24 @@ class RecordingPool:
     """Draws recordings so that each origin gets its share and no long source dominates.
 
     A song, or a source of solo recordings, is weighted by a fractional power of its duration.
+    A source has several players, so its weight is multiplied by `solo_weight`.
     """
 
-    def __init__(self, recordings: Sequence[Recording], shares: Mapping[Origin, float]) -> None:
+    def __init__(
+        self,
+        recordings: Sequence[Recording],
+        shares: Mapping[Origin, float],
+        solo_weight: float = 1.0,
+    ) -> None:
         self.recordings = recordings
         groups = [(each.song or each.source, each.label) for each in recordings]
         group_lengths: Counter[tuple[str, str]] = Counter()
         for recording, group in zip(recordings, groups, strict=True):
             group_lengths[group] += recording.frame_count
-        weights = [
-            (get_origin(each), each.frame_count * group_lengths[group] ** (DURATION_EXPONENT - 1))
-            for each, group in zip(recordings, groups, strict=True)
-        ]
+        weights = []
+        for recording, group in zip(recordings, groups, strict=True):
+            weight = recording.frame_count * group_lengths[group] ** (DURATION_EXPONENT - 1)
+            weights.append((get_origin(recording), weight * (1 if recording.song else solo_weight)))
         totals: dict[Origin, float] = defaultdict(float)
         for origin, weight in weights:
             totals[origin] += weight
@@ -81,6 +87,7 @@ class CropSampler:
         parts: Sequence[Part],
         shares: Mapping[Origin, float],
         frame_count: int,
+        solo_weight: float = 1.0,
     ) -> None:
         self._seconds = frame_count / SAMPLE_RATE
         self._parts_by_label = {label: part for part in reversed(parts) for label in part.labels}
@@ -90,7 +97,7 @@ class CropSampler:
             if each.label in self._parts_by_label and shares[get_origin(each)] > 0
         ]
         self._part_pools = [
-            (part, RecordingPool(matching, shares))
+            (part, RecordingPool(matching, shares, solo_weight))
             for part in parts
             if (matching := [each for each in usable if each.label in part.labels])
         ]
@@ -101,7 +108,8 @@ class CropSampler:
         if not supervised:
             labels = sorted({label for part in parts if part.tracks for label in part.labels})
             raise ValueError(f"The corpus has no recording with a label in {labels}")
-        self._song_stem_pool = RecordingPool([each for each in supervised if each.song], shares)
+        song_stems = [each for each in supervised if each.song]
+        self._song_stem_pool = RecordingPool(song_stems, shares, solo_weight)
 
     def draw_mixture(self, is_aligned: bool) -> list[Crop]:
         """Return crops of which at least one belongs to an output track."""

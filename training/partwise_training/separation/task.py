@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from partwise_training.separation.network import NetworkSize
+from partwise_training.separation.hybrid_network import HybridNetworkSize
 from partwise_training.separation.pitch_network import PitchNetworkSize
 
 
@@ -44,7 +44,8 @@ class Task:
     name: str
     tracks: tuple[str, ...]
     parts: tuple[Part, ...]
-    size: NetworkSize | PitchNetworkSize
+    size: HybridNetworkSize | PitchNetworkSize
     parent: str | None = None
     aligned_share: float = 0.5
+    solo_weight: float = 1.0  # Of a source of solo recordings, relative to a song.
     mean_crop_capacity: float = 5.5  # Crops rendered per mixture.

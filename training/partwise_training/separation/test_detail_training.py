@@ -14,7 +14,7 @@ from partwise_training.separation.detail_training import (
 from partwise_training.separation.loss import compute_error_power
 from partwise_training.separation.pitch_network import INPUT_FEATURE_COUNT
 from partwise_training.separation.remixer import Remixer, measure_statistics
-from partwise_training.separation.separator import Separator, load_separator
+from partwise_training.separation.separator import DetailSeparator, load_separator
 from partwise_training.separation.transform import HOP_LENGTH
 
 OPTIONS = BatchOptions(batch_size=4, hop_count=4, rendered_share=0.3, self_training_share=0.0)
@@ -22,7 +22,7 @@ OPTIONS = BatchOptions(batch_size=4, hop_count=4, rendered_share=0.3, self_train
 
 @pytest.fixture
 def detail():
-    return Separator(VOCALS_TASK.tracks, VOCALS_TASK.size)
+    return DetailSeparator(VOCALS_TASK.tracks, VOCALS_TASK.size)
 
 
 def create_panned_noise(gains):
@@ -41,7 +41,7 @@ def test_simulated_features_of_one_stem_match_the_extractor(detail):
 def test_expected_error_matches_the_error_of_the_masked_spectra(detail):
     spectra = detail.transform.compute_spectrum(create_panned_noise([[1.0, 0.4], [0.2, 0.9]]))
     mixture = spectra.sum(dim=0, keepdim=True)
-    masks = detail.estimate_masks(mixture)
+    masks = detail.predict_masks(*detail.features(mixture))
     expected = compute_error_power(detail, masks, mixture, spectra[None])
 
     errors = compute_expected_error(masks, measure_statistics(detail, spectra)[None])
@@ -61,11 +61,10 @@ def test_ambiguous_label_routes_both_tracks_to_one_target(corpus, separator):
 
 def test_training_assigns_a_tone_to_its_track(corpus, separator, detail):
     trainer = DetailTrainer(detail, VOCALS_TASK, corpus, OPTIONS, separator)
-    remixer = Remixer(corpus, VOCALS_TASK, OPTIONS, separator)
     lead = torch.from_numpy(create_sine(1500, seconds=1)[: 3 * HOP_LENGTH]).T
 
     for _ in range(20):
-        trainer.run_step(remixer, learning_rate=0.01)
+        trainer.run_step(learning_rate=0.01)
 
     assert detail(lead[None])[0, 1].norm() < 0.2 * lead.norm()
 

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from partwise_training.separation.base_task import BASE_TASK
@@ -32,3 +34,12 @@ def test_stems_of_an_aligned_mixture_share_their_timing():
 def test_corpus_without_a_label_of_the_task_is_rejected():
     with pytest.raises(ValueError, match="no recording with a label"):
         CropSampler([create_recording("mixture")], BASE_TASK.parts, SHARES, frame_count=8192)
+
+
+def test_solo_weight_favors_a_solo_source_over_a_song():
+    stem = replace(create_recording(), song="song")
+    pool = RecordingPool([stem, replace(stem, song=None)], SHARES, solo_weight=3)
+
+    solo_count = sum(pool.draw_recording().song is None for _ in range(2000))
+
+    assert solo_count / 2000 == pytest.approx(0.75, abs=0.03)

@@ -1,0 +1,21 @@
+import torch
+from torch.testing import assert_close
+
+from partwise_training.separation.low_band import LOW_BIN_COUNT, LowBandFilter
+from partwise_training.separation.transform import BIN_COUNT, get_row_bins
+
+SPECTRUM_SHAPE = (1, 2, BIN_COUNT, 2, 4)
+
+
+def test_expanding_the_selected_bins_keeps_only_the_low_rows():
+    low_band_filter, spectrum = LowBandFilter(), torch.randn(SPECTRUM_SHAPE)
+
+    expanded = low_band_filter.expand_bins(low_band_filter.select_bins(spectrum))
+
+    assert_close(expanded, spectrum * (get_row_bins() < LOW_BIN_COUNT)[:, None, None])
+
+
+def test_corrections_move_signal_between_tracks(separator):
+    _, corrections = separator.estimate_filters(torch.randn(SPECTRUM_SHAPE))
+
+    assert corrections.sum(dim=1).norm() < 1e-4 * corrections.norm()
