@@ -10,9 +10,12 @@ import torch.nn.functional as F
 from torch import Tensor, nn
 
 from partwise_training.separation.masks import StereoMasks
-from partwise_training.separation.transform import BIN_COUNT, get_row_bins
+from partwise_training.separation.transform import BIN_COUNT, RADIX
 
-LOW_BIN_COUNT = 64  # Up to 689 Hz. Each of these bins is also a band.
+LOW_BIN_COUNT = RADIX  # Up to 689 Hz. Each of these bins is also a band.
+# A spectrum's first rows hold the lower half of these bins. Its last rows hold the upper half,
+# reversed and conjugated.
+ROW_SECTIONS = [LOW_BIN_COUNT // 2, BIN_COUNT - LOW_BIN_COUNT, LOW_BIN_COUNT // 2]
 TAP_COUNT = 5
 COEFFICIENTS_PER_TRACK = 2 * TAP_COUNT
 
@@ -20,23 +23,25 @@ COEFFICIENTS_PER_TRACK = 2 * TAP_COUNT
 class LowBandFilter(nn.Module):
     def __init__(self) -> None:
         super().__init__()
-        bin_rows = get_row_bins().argsort()[:LOW_BIN_COUNT]
-        imaginary_signs = torch.where(bin_rows < BIN_COUNT // 2, 1.0, -1.0)
-        signs = torch.stack([torch.ones(LOW_BIN_COUNT), imaginary_signs])
+        signs = torch.ones(2, LOW_BIN_COUNT, 1, 1)
+        signs[1, LOW_BIN_COUNT // 2 :] = -1
         hop_phase_signs = 1.0 - 2 * (torch.arange(LOW_BIN_COUNT) % 2)
-        self.bin_rows = nn.Buffer(bin_rows.int(), persistent=False)
-        self.row_bins = nn.Buffer(get_row_bins().clamp(max=LOW_BIN_COUNT).int(), persistent=False)
-        self.conjugation_signs = nn.Buffer(signs[:, :, None, None], persistent=False)
+        self.conjugation_signs = nn.Buffer(signs, persistent=False)
         self.hop_phase_signs = nn.Buffer(hop_phase_signs[:, None, None], persistent=False)
 
     def select_bins(self, spectrum: Tensor) -> Tensor:
         """Return the low bins of [..., real/imaginary, row, channel, frame], in ascending order."""
-        return spectrum.index_select(spectrum.ndim - 3, self.bin_rows) * self.conjugation_signs
+        first_rows, _, last_rows = spectrum.split(ROW_SECTIONS, dim=-3)
+        return (
+            torch.cat([first_rows, last_rows.flip(spectrum.ndim - 3)], dim=-3)
+            * self.conjugation_signs
+        )
 
-    def expand_bins(self, bins: Tensor) -> Tensor:
-        """Return a spectrum that holds `bins` and is zero above them."""
-        padded = F.pad(bins * self.conjugation_signs, (0, 0, 0, 0, 0, 1))
-        return padded.index_select(2, self.row_bins)
+    def add_to_bins(self, spectrum: Tensor, correction: Tensor) -> Tensor:
+        """Return `spectrum` with `correction` added to the bins that `select_bins` returns."""
+        first_rows, middle_rows, last_rows = spectrum.split(ROW_SECTIONS, dim=2)
+        lower, upper = (correction * self.conjugation_signs).chunk(2, dim=2)
+        return torch.cat([first_rows + lower, middle_rows, last_rows + upper.flip(2)], dim=2)
 
     def _list_taps(self, values: Tensor) -> list[Tensor]:
         """Return [batch, bin, channel, frame] and its neighbours, each with a track axis added."""

@@ -72,8 +72,8 @@ class BaseSeparator(Separator):
     def estimate_spectra(self, spectrum: Tensor) -> Iterator[Tensor]:
         masks, corrections = self.estimate_filters(spectrum)
         for index in range(len(self.tracks)):
-            correction = self.low_band_filter.expand_bins(corrections[:, index])
-            yield self.apply_mask(spectrum, masks, index) + correction
+            masked = self.apply_mask(spectrum, masks, index)
+            yield self.low_band_filter.add_to_bins(masked, corrections[:, index])
 
 
 class DetailSeparator(Separator):
