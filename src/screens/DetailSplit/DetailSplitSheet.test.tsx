@@ -40,6 +40,14 @@ test('a failure is shown in the footer, which does not scroll', async () => {
   expect(await footer.findByText(OFFLINE_MESSAGE)).toBeVisible();
 });
 
+test('the footer has no string outside a Text, which the phone cannot render', async () => {
+  await openGuitarSheet();
+
+  const { children } = screen.getByTestId('sheet-footer');
+
+  expect(children.filter(child => typeof child === 'string')).toEqual([]);
+});
+
 test('Retry replaces a corrupt download', async () => {
   const { modelHost } = await openGuitarSheet('corrupting');
   await pressButton('Download');

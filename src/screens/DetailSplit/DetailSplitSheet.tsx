@@ -74,7 +74,6 @@ function SplitOptions({ track, kind, onSplit }: SplitOptionsProps) {
       subtitle="Runs on this phone. Audio is never uploaded."
       footer={
         <>
-          {' '}
           <ModelCard kind={kind} />
           {isSplit && !job && (
             <Notice
