@@ -35,9 +35,11 @@ export function Notice({
   // iOS has no live regions.
   useEffect(() => {
     if (color !== 'accent') {
-      AccessibilityInfo.announceForAccessibility(message);
+      AccessibilityInfo.announceForAccessibility(
+        detail === undefined ? message : `${message}. ${detail}`,
+      );
     }
-  }, [color, message]);
+  }, [color, message, detail]);
 
   return (
     <Frame $gap={12} $color={color}>

@@ -19,6 +19,14 @@ test('an error notice is announced when it appears', () => {
   expect(announceText.mock.calls).toEqual([['Not enough storage']]);
 });
 
+test('the announcement includes the detail', () => {
+  renderThemed(<Notice message="Not enough storage" detail="Free 20 MB." />);
+
+  expect(announceText.mock.calls).toEqual([
+    ['Not enough storage. Free 20 MB.'],
+  ]);
+});
+
 test('standing advice is not announced', () => {
   renderThemed(<Notice color="accent" message="Choose a passage first" />);
 
