@@ -1,10 +1,12 @@
 import {
+  render,
   screen,
   userEvent,
   waitFor,
   within,
 } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
+import { Profiler } from 'react';
 import { FlatList } from 'react-native';
 import {
   createTestServices,
@@ -17,6 +19,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../dev/testing/screenActions';
+import { App } from '../../App';
 
 async function renderLibrary() {
   const services = await createTestServices();
@@ -106,6 +109,25 @@ test('a search without results offers to show all songs', async () => {
   await pressButton('Show all songs');
 
   expect(getTitles()).toHaveLength(2);
+});
+
+test('no render reports a cleared query as having no results', async () => {
+  const services = await createTestServices();
+  await seedImportedProject(services, { title: 'Blue Hour' });
+  const onRender = jest.fn();
+  render(
+    <Profiler id="app" onRender={onRender}>
+      <App services={services} />
+    </Profiler>,
+  );
+  await userEvent.paste(await screen.findByLabelText('Search by title'), 'zzz');
+  await screen.findByText(/like “zzz”/);
+  onRender.mockImplementation(() => screen.queryByText(/like “”/) !== null);
+
+  await pressButton('Show all songs');
+
+  expect(onRender).toHaveReturnedWith(false);
+  expect(onRender).not.toHaveReturnedWith(true);
 });
 
 test('the delete accessibility action deletes after confirmation', async () => {

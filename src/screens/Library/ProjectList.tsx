@@ -20,7 +20,7 @@ interface ProjectListProps {
 export function ProjectList({ query, onClearQuery }: ProjectListProps) {
   const insets = useSafeAreaInsets();
   // Deferred, because a search or a new order replaces every row.
-  const matches = useDeferredValue(useMatchingProjects(query));
+  const { pattern, matches } = useDeferredValue(useMatchingProjects(query));
   const [projectToDelete, setProjectToDelete] = useState<Project | null>(null);
   const listRef = useRef<FlatList>(null);
 
@@ -47,7 +47,7 @@ export function ProjectList({ query, onClearQuery }: ProjectListProps) {
               <Icon name="magnify" color="textSecondary" size={48} />
             }
             title="No matching songs"
-            description={`No title in your library is like “${query.trim()}”.`}
+            description={`No title in your library is like “${pattern}”.`}
           >
             <Button label="Show all songs" onPress={onClearQuery} />
           </EmptyState>

@@ -5,29 +5,35 @@ import { searchProjects, sortProjects } from '../../domain/projectSearch';
 import { useSettingsStore } from '../../state/StoresContext';
 import { useFocusedProjects } from './useFocusedProjects';
 
-/** Returns every project for a blank `query`. During a search it returns the previous matches. */
-export function useMatchingProjects(query: string): Project[] {
+interface SearchResult {
+  /** The trimmed query that `matches` belongs to. */
+  pattern: string;
+  matches: Project[];
+}
+
+/** Matches every project for a blank `query`. During a search it returns the previous result. */
+export function useMatchingProjects(query: string): SearchResult {
   const projects = useFocusedProjects();
   const sortOrder = useSettingsStore(state => state.sortOrder);
-  const sortedProjects = useMemo(
-    () => sortProjects(projects, sortOrder),
+  const unfilteredResult = useMemo(
+    () => ({ pattern: '', matches: sortProjects(projects, sortOrder) }),
     [projects, sortOrder],
   );
-  const [matches, setMatches] = useState<Project[] | null>(null);
+  const [result, setResult] = useState<SearchResult | null>(null);
   const pattern = query.trim();
 
   useEffect(() => {
     if (pattern === '') {
-      setMatches(null);
+      setResult(null);
       return;
     }
     const controller = new AbortController();
-    searchProjects(sortedProjects, pattern, controller.signal).then(
-      setMatches,
+    searchProjects(unfilteredResult.matches, pattern, controller.signal).then(
+      matches => setResult({ pattern, matches }),
       noop,
     );
     return () => controller.abort();
-  }, [sortedProjects, pattern]);
+  }, [unfilteredResult, pattern]);
 
-  return matches ?? sortedProjects;
+  return result ?? unfilteredResult;
 }
