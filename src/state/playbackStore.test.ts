@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { difference, range } from 'es-toolkit';
 import {
   createSine,
   detectAudibleKinds,
@@ -12,6 +12,7 @@ import { findOnsetTimesMs, measureFrequency } from '../../dev/testing/audio';
 import { openSeparatedPlayback } from '../../dev/testing/playback';
 import { convertFramesToMs } from '../audio/pcm';
 import { NO_CHORD } from '../domain/chords';
+import { DETAIL_TRACK_KINDS } from '../domain/tracks';
 import { resolveUri } from '../jobs/storage/projectFiles';
 
 /** Solos the bass, and replaces it with a 200 ms note of its frequency at each of `timesMs`. */
@@ -156,6 +157,24 @@ test('detail tracks play in place of their parent while they are shown', async (
 
   expect(detailKinds).toEqual(['lead_guitar', 'acoustic_guitar']);
   expect(await renderGuitarKinds()).toEqual(['guitar']);
+});
+
+test('playback crossfades from the base tracks to the tracks of every detail split', async () => {
+  const playback = await openSeparatedPlayback();
+  const parentKinds = Object.keys(DETAIL_TRACK_KINDS);
+  for (const kind of parentKinds) {
+    await seedDetailSplit(playback.services, playback.findTrack(kind));
+  }
+  await playback.stores.project.getState().reloadResults(playback.projectId);
+  playback.getPlayback().play();
+  await playback.renderOutput(200);
+
+  parentKinds.forEach(kind => playback.editTrack(kind, { showDetail: true }));
+
+  const output = sliceSignal(await playback.renderOutput(700), 200, 700);
+  expect(detectAudibleKinds(output)).toEqual(
+    difference(Object.keys(TRACK_FREQUENCIES), parentKinds),
+  );
 });
 
 test.each([null, { startMs: 200, endMs: 200 }])(

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { renderPlayer } from '../../../dev/testing/playerScreen';
 import {
   performAccessibilityAction,
@@ -37,6 +38,20 @@ test('a 51st loop is refused', async () => {
     screen.getByText('A project can hold at most 50 loops'),
   ).toBeOnTheScreen();
   expect(screen.getByText('50 of 50 saved')).toBeOnTheScreen();
+});
+
+test('a list of several batches is rendered to its last loop', async () => {
+  await renderPlayer({
+    loops: range(11).map(index => ({
+      ...INTRO,
+      id: `part-${index}`,
+      name: `Part ${index}`,
+    })),
+  });
+
+  await pressButton('Loops');
+
+  expect(await screen.findByLabelText(/^Part 10,/)).toBeOnTheScreen();
 });
 
 test('tapping a loop jumps to it and repeats it at its own speed', async () => {
