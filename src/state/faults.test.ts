@@ -4,6 +4,7 @@ import { getDetailModelPath } from '../../dev/modelHost/manifest';
 import {
   createJobControl,
   createSineWav,
+  createTestContext,
   createTestServices,
   listFiles,
   seedDetailSplit,
@@ -11,6 +12,7 @@ import {
   seedSeparatedProject,
   writePickedFile,
 } from '../../dev/testing';
+import { createChart, parseChord } from '../../dev/testing/charts';
 import {
   FAULT_KINDS,
   injectFault,
@@ -23,10 +25,21 @@ import { resolveUri } from '../jobs/storage/projectFiles';
 import { RANGE_SIZE_BYTES } from '../network/httpModelSource';
 import { loadStores } from './stores';
 
-const SEED_FIELDS = { durationMs: 300, analyzedAt: 1, speed: 0.75 };
+const SEED_FIELDS = { title: 'Seeded', durationMs: 300, speed: 0.75 };
+const RANGE = { startMs: 0, endMs: 300 };
+const LOOP = {
+  ...RANGE,
+  id: 'loop',
+  name: 'Solo',
+  speedOverride: 0.5,
+  sortIndex: 0,
+};
+const CORRECTION = { ...RANGE, ...parseChord('A:min7'), id: 'correction' };
 
 const seedSeparated = services => seedSeparatedProject(services, SEED_FIELDS);
 const getProjectId = ({ library }) => library.getState().projects[0].id;
+const prepareSeparation = stores => () =>
+  stores.jobs.getState().separateProject(getProjectId(stores));
 
 /** `prepare` returns the operation whose writes are made to fail. */
 const OPERATIONS = {
@@ -43,9 +56,9 @@ const OPERATIONS = {
   },
   separation: {
     seed: services => seedImportedProject(services, SEED_FIELDS),
-    prepare: stores => () =>
-      stores.jobs.getState().separateProject(getProjectId(stores)),
+    prepare: prepareSeparation,
   },
+  'a repeated separation': { seed: seedSeparated, prepare: prepareSeparation },
   'a repeated split': {
     async seed(services) {
       const { tracks } = await seedSeparated(services);
@@ -104,7 +117,9 @@ async function readSavedData(context) {
   const projects = await repository.listProjects();
   const uris = await listStoredFiles(context);
   return {
-    projects: projects.map(project => omit(project, ['state', 'errorMessage'])),
+    projects: projects.map(project =>
+      omit(project, ['state', 'progress', 'errorMessage']),
+    ),
     tracks: await Promise.all(
       projects.map(({ id }) => repository.listTracks(id)),
     ),
@@ -129,17 +144,40 @@ async function expectConsistentStorage({ context, library, project }) {
     );
     expect(frameCount).toBe(convertMsToFrames(SEED_FIELDS.durationMs));
   }
-  for (const { id, state } of library.getState().projects) {
+  for (const { id, title, state } of library.getState().projects) {
     await project.getState().openProject(id);
     expect(project.getState().status).toBe('ready');
-    expect(state).not.toBe('separating');
-    expect(project.getState().tracks.length > 0).toBe(state === 'separated');
+    const hasTracks = project.getState().tracks.length > 0;
+    expect([hasTracks ? 'separated' : 'imported', 'failed']).toContain(state);
+    if (title === SEED_FIELDS.title) {
+      expect(project.getState().getProject()).toMatchObject(SEED_FIELDS);
+      expect(project.getState()).toMatchObject({
+        loops: [LOOP],
+        chordEvents: [parseChord('C')],
+        corrections: [CORRECTION],
+      });
+    }
+  }
+}
+
+async function seedLoopAndChords(services) {
+  const { repository } = await createTestContext(services);
+  for (const projectId of await repository.listProjectIds()) {
+    await repository.saveAnalysis(projectId, {
+      key: 'C major',
+      beats: createChart('C'),
+    });
+    await repository.saveEdits(projectId, {
+      loops: [{ ...LOOP, projectId }],
+      corrections: [{ ...CORRECTION, projectId }],
+    });
   }
 }
 
 async function installApp(seed) {
   const services = await createTestServices();
   await seed(services);
+  await seedLoopAndChords(services);
   return services;
 }
 

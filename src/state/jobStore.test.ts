@@ -13,6 +13,7 @@ import {
 import { listStoredFiles, pauseWrites } from '../../dev/testing/jobs';
 import { UserError } from '../domain/errors';
 import { getMixtureUri, resolveUri } from '../jobs/storage/projectFiles';
+import { findModel } from './modelStore';
 import { loadStores } from './stores';
 
 let services;
@@ -42,6 +43,17 @@ const exportMix = () =>
     loopOnly: false,
     format: 'wav',
   });
+
+/** Deletes the project during the job's first append, and returns the job's result. */
+async function deleteDuringJob(startJob) {
+  const { waitForPause, resumeWrites } = pauseWrites(services);
+  const job = startJob();
+  await waitForPause();
+  const deletion = deleteProject();
+  resumeWrites();
+  await deletion;
+  return job;
+}
 
 async function expectProjectDeleted() {
   expect(stores.library.getState().projects).toEqual([]);
@@ -156,16 +168,21 @@ describe('deleteProject', () => {
     ['a separation', separateProject],
     ['an export', exportMix],
   ])('cancels %s', async (_name, startJob) => {
-    const { waitForPause, resumeWrites } = pauseWrites(services);
-    const job = startJob();
-    await waitForPause();
+    expect(await deleteDuringJob(startJob)).toBe(false);
 
-    const deletion = deleteProject();
-    resumeWrites();
-    await deletion;
-
-    expect(await job).toBe(false);
     await expectProjectDeleted();
+  });
+
+  test('cancels a detail split, and keeps only its model', async () => {
+    await stores.models.getState().downloadModel('vocals');
+
+    expect(
+      await deleteDuringJob(() => getJobState().splitTrack(tracks[0])),
+    ).toBe(false);
+
+    expect(await listStoredFiles(stores.context)).toEqual([
+      findModel(stores.models.getState(), 'vocals').localPath,
+    ]);
   });
 
   test('refuses a job that is started during the deletion', async () => {

@@ -1,3 +1,4 @@
+import { rm, truncate } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { keyBy } from 'es-toolkit';
 import {
@@ -255,15 +256,20 @@ test.each([
   },
 );
 
-test('a missing track file is reported by name, and leaves no other file', async () => {
-  const { fileSystem } = services;
-  await fileSystem.removePath(resolveUri(fileSystem, tracks.bass.fileUri));
+test.each([
+  ['missing', path => rm(path)],
+  ['truncated', path => truncate(path, 1000)],
+])(
+  'a %s track file is reported by name, and leaves no other file',
+  async (_name, damageFile) => {
+    await damageFile(resolveUri(services.fileSystem, tracks.bass.fileUri));
 
-  await expect(
-    runExport({ trackIds: [tracks.vocals.id, tracks.bass.id] }),
-  ).rejects.toThrow('The Bass track can’t be read');
-  expect(await listCacheFiles()).toEqual([]);
-});
+    await expect(
+      runExport({ trackIds: [tracks.vocals.id, tracks.bass.id] }),
+    ).rejects.toThrow('The Bass track can’t be read');
+    expect(await listCacheFiles()).toEqual([]);
+  },
+);
 
 test('a silent mix is refused', async () => {
   await saveEdits({ tracks: { [tracks.bass.id]: { solo: true, volume: 0 } } });
