@@ -35,9 +35,9 @@ export function Timeline({ peaks }: { peaks: Uint8Array }) {
   const hasResults = useProjectStore(
     state => state.tracks.length > 0 || state.chordEvents.length > 0,
   );
-  const isAnalyzing = useAnalysis().job !== undefined;
+  const hasAnalysisJob = useAnalysis().job !== undefined;
   const height =
-    isShort || hasResults || isAnalyzing
+    isShort || hasResults || hasAnalysisJob
       ? WAVEFORM_HEIGHT
       : TALL_WAVEFORM_HEIGHT;
   const storedRange = useLoopState(getLoopRange);
