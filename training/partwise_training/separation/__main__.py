@@ -18,9 +18,14 @@ from partwise_training.separation.base_training import BaseTrainer
 from partwise_training.separation.batches import BatchOptions
 from partwise_training.separation.corpus import load_corpus
 from partwise_training.separation.detail_tasks import DETAIL_TASKS, DetailTaskName
-from partwise_training.separation.detail_training import DetailTrainer
+from partwise_training.separation.detail_training import DetailTrainer, transfer_separator
 from partwise_training.separation.evaluate import CONDITIONS, read_songs, score_songs
-from partwise_training.separation.evaluate_details import pair_stems, read_recordings, score_clips
+from partwise_training.separation.evaluate_details import (
+    pair_stems,
+    read_recordings,
+    score_clips,
+    score_separated_songs,
+)
 from partwise_training.separation.low_band_training import LowBandTrainer
 from partwise_training.separation.prepare import prepare_corpus
 from partwise_training.separation.self_training import label_mixtures
@@ -34,7 +39,7 @@ from partwise_training.separation.task import Task
 from partwise_training.separation.train import Model
 
 DEFAULT_BATCH_SIZE, DEFAULT_HOP_COUNT = (24, 128) if torch.cuda.is_available() else (4, 64)
-DETAIL_HOP_COUNT = 32
+DETAIL_HOP_COUNT = 48
 
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 InputDirectory = Annotated[Path, typer.Argument(exists=True, file_okay=False)]
@@ -120,14 +125,17 @@ def run_detail_training(
     output_checkpoint: Path,
     minutes: Annotated[float, typer.Option(min=0.001)] = 9.0,
     resume_from: OptionalFile = None,
-    learning_rate: float = 0.01,
-    batch_size: Annotated[int, typer.Option(min=1)] = 8,
+    learning_rate: float = 0.002,
+    batch_size: Annotated[int, typer.Option(min=1)] = 6,
     rendered_share: Share = 0.5,
 ) -> None:
-    """Train a detail model on inputs with the leakage of BASE_CHECKPOINT."""
+    """Train a detail model on inputs with the leakage of BASE_CHECKPOINT.
+
+    --resume-from also accepts the checkpoint of another detail task.
+    """
     task = DETAIL_TASKS[task_name]
-    separator = open_separator(task, resume_from, DetailSeparator)
-    base = load_separator(base_checkpoint)
+    separator = transfer_separator(open_separator(task, resume_from, DetailSeparator), task)
+    base = open_separator(BASE_TASK, base_checkpoint, BaseSeparator)
     options = BatchOptions(batch_size, DETAIL_HOP_COUNT, rendered_share, self_training_share=0)
     corpus = load_corpus(corpus_directory, select_device())
     trainer = DetailTrainer(separator, task, corpus, options, base)
@@ -165,6 +173,9 @@ def run_detail_evaluation(
     for title, clips in (("songs", recordings), ("paired stems", list(pair_stems(recordings)))):
         if clips:
             print(f"[{title}]\n{score_clips(clips, backend).format_report()}", flush=True)
+    if not checkpoint:
+        scores = score_separated_songs(task, songs_directory, separate_with_app, backend)
+        print(f"[songs separated by the base model]\n{scores.format_report()}")
 
 
 if __name__ == "__main__":

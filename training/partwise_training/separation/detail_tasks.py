@@ -3,22 +3,20 @@
 from dataclasses import replace
 from typing import Literal
 
-from partwise_training.separation.base_task import (
-    ACOUSTIC_GUITAR,
-    BACKING_VOCALS,
-    ELECTRIC_GUITAR,
-    OTHER,
-    VOCALS,
-)
-from partwise_training.separation.pitch_network import PitchNetworkSize
+from partwise_training.separation import base_task
+from partwise_training.separation.note_network import NoteNetworkSize
 from partwise_training.separation.task import Part, Task
 
 REMAINDER = "remaining_other"
-NETWORK_SIZE = PitchNetworkSize(pitch_channel_count=16, frame_channel_count=96)
+NETWORK_SIZE = NoteNetworkSize(pitch_channel_count=24, note_channel_count=64)
 
+ELECTRIC_GUITAR = replace(base_task.ELECTRIC_GUITAR, semitone_range=(-5.0, 3.0), keeps_tuning=True)
 LEAD_GUITAR = replace(ELECTRIC_GUITAR, doubling_probability=0.08, pan_deviation=0.4)
-LEAD_VOCAL = replace(VOCALS, doubling_probability=0.03)
+ACOUSTIC_GUITAR = replace(base_task.ACOUSTIC_GUITAR, semitone_range=(-5.0, 3.0), keeps_tuning=True)
+OTHER = replace(base_task.OTHER, keeps_tuning=True)
 HORN = replace(OTHER, doubling_probability=0.08)
+LEAD_VOCAL = replace(base_task.VOCALS, doubling_probability=0.03, keeps_tuning=True)
+BACKING_VOCALS = replace(base_task.BACKING_VOCALS, keeps_tuning=True)
 
 GUITAR_TASK = Task(
     name="guitar",
@@ -29,7 +27,7 @@ GUITAR_TASK = Task(
         Part(("acoustic_guitar",), ("acoustic_guitar",), 0.55, -3.0, ACOUSTIC_GUITAR),
         Part((REMAINDER,), ("rhythm_guitar",), 0.55, -2.0, ELECTRIC_GUITAR),
         Part((REMAINDER,), ("rhythm_guitar",), 0.1, -4.0, ELECTRIC_GUITAR),
-        Part(("lead_guitar", REMAINDER), ("electric_guitar",), 0.15, -2.0, ELECTRIC_GUITAR),
+        Part(("lead_guitar", REMAINDER), ("electric_guitar",), 0.2, -2.0, ELECTRIC_GUITAR),
     ),
     size=NETWORK_SIZE,
     aligned_share=0.4,
@@ -40,11 +38,11 @@ OTHER_TASK = Task(
     parent="other",
     tracks=("strings", "synth", "brass", "sax", REMAINDER),
     parts=(
-        Part(("strings",), ("strings",), 0.35, -3.0, OTHER),
-        Part(("synth",), ("synth",), 0.35, -3.0, OTHER),
-        Part(("brass",), ("brass",), 0.35, -3.0, HORN),
-        Part(("sax",), ("sax",), 0.35, -3.0, HORN),
-        Part((REMAINDER,), ("misc",), 0.35, -3.0, OTHER),
+        Part(("strings",), ("strings",), 0.4, -3.0, OTHER),
+        Part(("synth",), ("synth",), 0.4, -3.0, OTHER),
+        Part(("brass",), ("brass",), 0.4, -3.0, HORN),
+        Part(("sax",), ("sax",), 0.4, -3.0, HORN),
+        Part((REMAINDER,), ("misc",), 0.4, -3.0, OTHER),
     ),
     size=NETWORK_SIZE,
     aligned_share=0.3,
@@ -57,9 +55,11 @@ VOCALS_TASK = Task(
     parts=(
         Part(("lead_vocal",), ("lead_vocal",), 1.0, 1.0, LEAD_VOCAL),
         Part(("back_vocal",), ("back_vocal",), 0.5, -6.0, BACKING_VOCALS),
+        # A second soloist, who differs from the lead only in level and stereo position.
+        Part(("back_vocal",), ("lead_vocal",), 0.3, -4.0, BACKING_VOCALS),
     ),
     size=NETWORK_SIZE,
-    aligned_share=0.85,
+    aligned_share=0.75,
 )
 
 DetailTaskName = Literal["guitar", "other", "vocals"]

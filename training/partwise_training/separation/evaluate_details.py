@@ -25,21 +25,40 @@ from partwise_training.separation.separator import CHUNK_FRAME_COUNT
 from partwise_training.separation.task import Task
 
 PAIRED_STEM_RMS = 0.03
+# The key of the stems that belong to no track of the task.
+ACCOMPANIMENT: tuple[str, ...] = ()
 
 References = dict[tuple[str, ...], Samples]
 """Stems by the tracks that they belong to. An ambiguous label has several tracks."""
 
 
-def read_recordings(task: Task, songs_directory: Path) -> list[References]:
-    """Return the stems of each song that has a part of `task`."""
-    tracks_by_label = {label: part.tracks for part in task.parts for label in part.labels}
-    songs: dict[Path, References] = defaultdict(dict)
+def read_recordings(
+    task: Task, songs_directory: Path, include_accompaniment: bool = False
+) -> list[References]:
+    """Return the stems of each song that has a part of `task`.
+
+    A label that several parts draw from in training belongs to the first of them.
+    """
+    tracks_by_label = {label: part.tracks for part in reversed(task.parts) for label in part.labels}
+    songs: dict[Path, dict[tuple[str, ...], list[Path]]] = defaultdict(lambda: defaultdict(list))
     for path in list_audio_files(songs_directory, "*/*"):
-        if tracks := tracks_by_label.get(path.stem.lower()):
-            songs[path.parent][tracks] = read_audio(path)
-    if not songs:
+        tracks = tracks_by_label.get(path.stem.lower(), ACCOMPANIMENT)
+        if tracks or include_accompaniment:
+            songs[path.parent][tracks].append(path)
+    recordings = [
+        _fit_stems({tracks: _read_sum(paths) for tracks, paths in song.items()})
+        for song in songs.values()
+        if song.keys() != {ACCOMPANIMENT}
+    ]
+    if not recordings:
         raise ValueError(f"No song has a stem with a label in {sorted(tracks_by_label)}")
-    return list(map(_fit_stems, songs.values()))
+    return recordings
+
+
+def _read_sum(paths: Sequence[Path]) -> Samples:
+    stems = list(map(read_audio, paths))
+    frame_count = min(map(len, stems))
+    return sum_tracks(stem[:frame_count] for stem in stems)
 
 
 def pair_stems(recordings: Sequence[References]) -> Iterator[References]:
@@ -75,8 +94,7 @@ class DetailScores:
     gains: dict[str, list[float]] = field(default_factory=lambda: defaultdict(list))
     absent_shares: dict[str, list[float]] = field(default_factory=lambda: defaultdict(list))
 
-    def add_clip(self, references: References, estimates: Tracks) -> None:
-        parent = sum_tracks(references.values())
+    def add_clip(self, references: References, parent: Samples, estimates: Tracks) -> None:
         if len(references) > 1:
             for tracks, reference in references.items():
                 estimate = sum_tracks(estimates[track] for track in tracks)
@@ -104,6 +122,20 @@ class DetailScores:
 def score_clips(clips: Sequence[References], backend: Backend) -> DetailScores:
     scores = DetailScores()
     parents = [sum_tracks(references.values()) for references in clips]
-    for references, estimates in zip(clips, backend(parents), strict=True):
-        scores.add_clip(references, estimates)
+    for references, parent, estimates in zip(clips, parents, backend(parents), strict=True):
+        scores.add_clip(references, parent, estimates)
+    return scores
+
+
+def score_separated_songs(
+    task: Task, songs_directory: Path, base_backend: Backend, backend: Backend
+) -> DetailScores:
+    """Split the parent that `base_backend` estimates from each whole song, as the app does."""
+    songs = read_recordings(task, songs_directory, include_accompaniment=True)
+    mixtures = [sum_tracks(song.values()) for song in songs]
+    parents = [tracks[task.name] for tracks in base_backend(mixtures)]
+    scores = DetailScores()
+    for song, parent, estimates in zip(songs, parents, backend(parents), strict=True):
+        song.pop(ACCOMPANIMENT, None)
+        scores.add_clip(song, parent, estimates)
     return scores

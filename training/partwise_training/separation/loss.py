@@ -1,4 +1,4 @@
-"""The training objective, and the input that a detail model is trained on."""
+"""The training objective."""
 
 import torch
 from torch import Tensor
@@ -7,40 +7,10 @@ from partwise_training.separation.low_band import LOW_BIN_COUNT
 from partwise_training.separation.masks import StereoMasks
 from partwise_training.separation.separator import BaseSeparator, Separator
 
-SPECTRUM_DIMENSIONS = (-4, -3, -2, -1)
 MAGNITUDE_LOSS_WEIGHT = 2.0
-LEAKAGE_PROBABILITY = 0.5
 # Powers relative to the mixture's. Errors below these floors give little gradient.
 RMS_POWER_FLOOR = 1e-4
 MAGNITUDE_POWER_FLOOR = 1e-6
-# Limits the gain that normalizes a quiet parent.
-PARENT_POWER_FLOOR = 0.01
-# Where every child is silent, leakage is shared by the children's mean power.
-CHILD_POWER_FLOOR = 1e-3
-
-
-def compute_track_spectra(separator: Separator, tracks: Tensor) -> Tensor:
-    """Transform [batch, track, 2, frame], keeping the two leading dimensions."""
-    spectra = separator.transform.compute_spectrum(tracks.flatten(0, 1))
-    return torch.unflatten(spectra, 0, tracks.shape[:2])
-
-
-def add_parent_leakage(spectra: Tensor, base: Separator, parent: str) -> Tensor:
-    """Return a detail task's targets from `spectra`, whose last track is the accompaniment.
-
-    For some of the batch, the targets become shares of the base model's estimate of `parent`,
-    in proportion to each child's power, so that they include its leakage and its gaps.
-    """
-    mixture, children = spectra.sum(dim=1), spectra[:, :-1]
-    estimate = list(base.estimate_spectra(mixture))[base.tracks.index(parent)]
-    power = children.square().sum(dim=2, keepdim=True)
-    power = power + CHILD_POWER_FLOOR * power.mean(dim=SPECTRUM_DIMENSIONS, keepdim=True) + 1e-12
-    leaky = estimate.unsqueeze(1) * power / power.sum(dim=1, keepdim=True)
-    is_leaky = torch.rand(len(spectra), 1, 1, 1, 1, 1, device=spectra.device) < LEAKAGE_PROBABILITY
-    parent_power = (
-        children.sum(dim=1, keepdim=True).square().mean(SPECTRUM_DIMENSIONS, keepdim=True)
-    )
-    return torch.where(is_leaky, leaky, children) / (2 * parent_power + PARENT_POWER_FLOOR).sqrt()
 
 
 def measure_correlations(separator: Separator, mixture: Tensor, targets: Tensor) -> list[Tensor]:

@@ -1,8 +1,8 @@
 """A mask network that labels pitches instead of frequency bands.
 
-It is all of a detail model and one branch of the base model. It scores each candidate
-fundamental for each track, and fixed harmonic combs turn the scores into masks. It therefore does
-not have to learn which partials belong together, and needs far fewer examples than the U-Net.
+It is one branch of the base model. It scores each candidate fundamental for each track, and fixed
+harmonic combs turn the scores into masks. It therefore does not have to learn which partials belong
+together, and needs far fewer examples than the U-Net.
 """
 
 import math
@@ -53,7 +53,7 @@ def _get_band_frequencies() -> tuple[Tensor, Tensor]:
     return widths.cumsum(0) - widths / 2, widths
 
 
-def _build_filters(frequencies: Tensor, relative_width: float) -> Tensor:
+def build_filters(frequencies: Tensor, relative_width: float) -> Tensor:
     """Return triangular filters [..., band] with a peak of 1 at `frequencies`."""
     centers, widths = _get_band_frequencies()
     half_widths = torch.maximum(widths + 0.6 * BIN_HZ, relative_width * centers)
@@ -79,13 +79,13 @@ class PitchNetwork(nn.Module):
         combs = []
         for group in HARMONIC_GROUPS:
             harmonics = torch.tensor(group)
-            partials = _build_filters(2 * axis_hz[:PITCH_COUNT, None] * harmonics, COMB_WIDTH)
+            partials = build_filters(2 * axis_hz[:PITCH_COUNT, None] * harmonics, COMB_WIDTH)
             combs.append((partials / harmonics[:, None]).sum(dim=1))
-        envelope_filters = _build_filters(
+        envelope_filters = build_filters(
             torch.logspace(1.9, 4.1, ENVELOPE_POINT_COUNT), ENVELOPE_WIDTH
         )
         self.axis_filters = self._create_constant(
-            F.normalize(_build_filters(axis_hz, AXIS_WIDTH), 1).T
+            F.normalize(build_filters(axis_hz, AXIS_WIDTH), 1).T
         )
         self.combs = self._create_constant(torch.stack(combs, dim=1).flatten(0, 1))
         self.envelope_filters = self._create_constant(F.normalize(envelope_filters, 1).T)

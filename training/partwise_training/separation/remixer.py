@@ -1,107 +1,113 @@
-"""Training batches for a detail task, remixed from cached band statistics.
+"""Training batches for a detail task, remixed from the stems of a StemCache."""
 
-Rendering a crop costs more than a training step on it. A pitch network and its loss need only
-the left power, right power and left-right product of each band, which add up across uncorrelated
-stems. So each rendered stem is cached as those statistics and used in many mixtures.
-"""
-
+import math
 import random
-from collections import deque
-from dataclasses import replace
 from typing import NamedTuple
 
 import torch
 import torch.nn.functional as F
 from torch import Tensor
 
-from partwise_training.separation.batches import BatchOptions, BatchSource
+from partwise_training.separation.batches import BatchOptions
 from partwise_training.separation.corpus import Corpus
 from partwise_training.separation.features import BAND_COUNT
-from partwise_training.separation.loss import add_parent_leakage, compute_track_spectra
-from partwise_training.separation.separator import Separator
+from partwise_training.separation.sampler import draw_gain
+from partwise_training.separation.separator import BaseSeparator
+from partwise_training.separation.stem_cache import Stem, StemCache
 from partwise_training.separation.task import Task
 
-CACHE_CAPACITY = 2_000
-CLEAN_CROP_CAPACITY = 1.8
 WARMUP_BATCH_COUNT = 20
-BATCHES_PER_RENDER = 14
-RENDERS_PER_LEAKAGE_RENDER = 6
-REMIX_STEM_COUNTS = (2, 2, 3)
-MONO_PROBABILITY = 0.45
+MIXTURES_PER_RENDER = 32
+MONO_PROBABILITY = 0.3
+LEAKAGE_PROBABILITY = 0.35
+MAXIMUM_LEAKAGE_GAIN = 0.55
+PART_LEVEL_DEVIATION_DB = 2.0
 EQUALIZER_POINT_COUNT = 10
-# Standard deviations of the natural logarithm of the power gain.
-EQUALIZER_DEVIATION = 0.8
-LEVEL_DEVIATION = 0.4
+# Standard deviations of the natural logarithm of the gain.
+EQUALIZER_DEVIATION = 0.3
+LEVEL_DEVIATION = 0.25
+BALANCE_PER_PAN_DEVIATION = 0.5
 
 
-class Stem(NamedTuple):
-    """`track_indices` has several entries when only the sum of those tracks is known."""
+class DetailBatch(NamedTuple):
+    """The network's input, and the statistics of the targets, which exclude the leakage."""
 
-    track_indices: list[int]
-    statistics: Tensor  # [3, band, frame]
-
-
-def measure_statistics(separator: Separator, spectra: Tensor) -> Tensor:
-    """Return the left power, right power and left-right product, as [stem, 3, band, frame]."""
-    left, right = spectra.unbind(3)
-    products = torch.stack([left * left, right * right, left * right], dim=1)
-    return separator.features.pool_rows(products.sum(dim=2))
+    features: Tensor
+    stereo_width: Tensor
+    statistics: Tensor  # [batch, track, 3, band, frame]
+    routing: Tensor  # [batch, target, track]
 
 
-class Remixer(BatchSource):
-    """Renders clean mixtures and, at intervals, mixtures that went through the `base` model."""
+def _draw_channel_gains(stem: Stem) -> Tensor:
+    """Return a random equalizer, level and balance as gains [band, channel]."""
+    points = EQUALIZER_DEVIATION * torch.randn(1, 1, EQUALIZER_POINT_COUNT)
+    curve: Tensor = F.interpolate(points, BAND_COUNT, mode="linear")[0].T
+    pan_deviation = stem.part.production.pan_deviation if stem.part else 0
+    balance = random.gauss(0, BALANCE_PER_PAN_DEVIATION * pan_deviation)
+    log_gains = curve + random.gauss(0, LEVEL_DEVIATION) + torch.tensor([balance, -balance])
+    return stem.gain * log_gains.exp().to(stem.statistics)
 
-    def __init__(self, corpus: Corpus, task: Task, options: BatchOptions, base: Separator) -> None:
-        super().__init__(corpus, task, options)
-        clean_task = replace(task, parent=None, mean_crop_capacity=CLEAN_CROP_CAPACITY)
-        self._clean_source = BatchSource(corpus, clean_task, options)
-        self._base = base
-        self._mixtures: deque[list[Stem]] = deque(maxlen=CACHE_CAPACITY)
-        self._batch_count = self._render_count = 0
+
+class Remixer:
+    """Uses each cached stem in many mixtures, since rendering costs as much as training."""
+
+    def __init__(
+        self, corpus: Corpus, task: Task, options: BatchOptions, base: BaseSeparator
+    ) -> None:
+        self._task, self._batch_size, self._base = task, options.batch_size, base
+        self._cache = StemCache(corpus, task, options, base)
+        self._batches_per_render = math.ceil(MIXTURES_PER_RENDER / options.batch_size)
+        self._batch_count = 0
 
     @torch.no_grad()
-    def draw_batch(self) -> tuple[Tensor, Tensor]:
-        """Return statistics [batch, track, 3, band, frame] and routing [batch, target, track]."""
+    def draw_batch(self) -> DetailBatch:
         is_warmup = self._batch_count < WARMUP_BATCH_COUNT
-        if is_warmup or self._batch_count % BATCHES_PER_RENDER == 0:
-            self._render_mixtures()
+        if is_warmup or self._batch_count % self._batches_per_render == 0:
+            self._cache.render_mixtures()
         self._batch_count += 1
         mixtures = [self._mix_stems(self._draw_stems()) for _ in range(self._batch_size)]
-        statistics, routing = map(torch.stack, zip(*mixtures, strict=True))
-        points = statistics.new_empty(*statistics.shape[:2], EQUALIZER_POINT_COUNT)
-        curves = F.interpolate(points.normal_(0, EQUALIZER_DEVIATION), BAND_COUNT, mode="linear")
-        curves += LEVEL_DEVIATION * torch.randn_like(curves[..., :1])
-        return statistics * curves.exp()[:, :, None, :, None], routing
-
-    def _render_mixtures(self) -> None:
-        parent = None if self._render_count % RENDERS_PER_LEAKAGE_RENDER else self._task.parent
-        self._render_count += 1
-        tracks, routing = super().draw_batch() if parent else self._clean_source.draw_batch()
-        spectra = compute_track_spectra(self._base, tracks)
-        if parent:
-            spectra = add_parent_leakage(spectra, self._base, parent)
-        for audio, spectrum, routes in zip(tracks, spectra, routing, strict=True):
-            is_present = audio[: len(routes)].flatten(1).any(dim=1)
-            indices = [row.nonzero().flatten().tolist() for row in routes[is_present]]
-            if indices:
-                statistics = measure_statistics(self._base, spectrum[is_present])
-                self._mixtures.append(list(map(Stem, indices, statistics)))
+        return DetailBatch(*map(torch.cat, zip(*mixtures, strict=True)))
 
     def _draw_stems(self) -> list[Stem]:
-        if random.random() < self._task.aligned_share:
-            return random.choice(self._mixtures)
-        mixtures = random.choices(self._mixtures, k=random.choice(REMIX_STEM_COUNTS))
-        return list({stem.track_indices[0]: stem for stem in map(random.choice, mixtures)}.values())
+        """Return stems whose powers sum to 1, sometimes followed by leakage."""
+        is_aligned = random.random() < self._task.aligned_share
+        stems = random.choice(self._cache.mixtures) if is_aligned else []
+        while not stems:
+            stems = self._draw_unrelated_stems()
+        total_gain = math.hypot(*(stem.gain for stem in stems))
+        stems = [stem._replace(gain=stem.gain / total_gain) for stem in stems]
+        if self._cache.leakages and random.random() < LEAKAGE_PROBABILITY:
+            leakage = random.choice(self._cache.leakages)
+            stems.append(leakage._replace(gain=min(leakage.gain, MAXIMUM_LEAKAGE_GAIN)))
+        return stems
 
-    def _mix_stems(self, stems: list[Stem]) -> tuple[Tensor, Tensor]:
-        track_count, first = len(self._task.tracks), stems[0].statistics
-        targets = torch.arange(track_count)
-        for stem in sorted(stems, key=lambda stem: len(stem.track_indices)):
-            targets[stem.track_indices] = stem.track_indices[0]
-        statistics = first.new_zeros(track_count, *first.shape)
+    def _draw_unrelated_stems(self) -> list[Stem]:
+        return [
+            random.choice(stems)._replace(gain=draw_gain(part.level_db, PART_LEVEL_DEVIATION_DB))
+            for part in self._task.parts
+            if random.random() < part.probability and (stems := self._cache.list_stems(part))
+        ]
+
+    def _mix_stems(self, stems: list[Stem]) -> DetailBatch:
+        """Return a batch of one mixture."""
+        tracks = self._task.tracks
+        # The tracks of an ambiguous label share the target of the first of them.
+        targets = {track: index for index, track in enumerate(tracks)}
+        for part in (stem.part for stem in stems if stem.part):
+            targets.update(dict.fromkeys(part.tracks, targets[part.tracks[0]]))
+        spectrum = torch.zeros_like(stems[0].spectrum, dtype=torch.float32)
+        statistics = spectrum.new_zeros(len(tracks), *stems[0].statistics.shape)
         for stem in stems:
-            statistics[int(targets[stem.track_indices[0]])] += stem.statistics
+            gains = _draw_channel_gains(stem)
+            spectrum.addcmul_(stem.spectrum.float(), gains[self._base.row_bands, :, None])
+            if stem.part:
+                left, right = gains.T
+                products = torch.stack([left * left, right * right, left * right]).unsqueeze(2)
+                statistics[targets[stem.part.tracks[0]]].addcmul_(stem.statistics, products)
         if random.random() < MONO_PROBABILITY:
             left, right, product = statistics.split(1, dim=1)
             statistics = ((left + right + 2 * product) / 4).expand_as(statistics)
-        return statistics, torch.eye(track_count)[targets].T.to(first.device)
+            spectrum = 0.5 * (spectrum + spectrum.flip(3))
+        routing = torch.eye(len(tracks))[list(targets.values())].T.to(spectrum)
+        features, stereo_width = self._base.features(spectrum)
+        return DetailBatch(features, stereo_width, statistics[None], routing[None])

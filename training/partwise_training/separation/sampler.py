@@ -76,7 +76,7 @@ class RecordingPool:
         return random.choices(self.recordings, cum_weights=self._cumulative_weights)[0]
 
 
-def _draw_gain(mean_db: float, deviation_db: float) -> float:
+def draw_gain(mean_db: float, deviation_db: float) -> float:
     return float(10 ** (random.gauss(mean_db, deviation_db) / 20))
 
 
@@ -142,7 +142,7 @@ class CropSampler:
         crops = []
         for stem in stems:
             if random.random() < STEM_KEEP_PROBABILITY:
-                gain = song_gain * _draw_gain(2.0, ALIGNED_LEVEL_DEVIATION_DB)
+                gain = song_gain * draw_gain(2.0, ALIGNED_LEVEL_DEVIATION_DB)
                 crops.append(
                     Crop(stem, self._parts_by_label[stem.label], start_seconds, speed, gain)
                 )
@@ -157,12 +157,13 @@ class CropSampler:
 
     def _draw_crop(self, part: Part, pool: RecordingPool) -> Crop:
         recording = pool.draw_recording()
-        gain = _draw_gain(part.level_db, RANDOM_LEVEL_DEVIATION_DB) / recording.active_rms
+        gain = draw_gain(part.level_db, RANDOM_LEVEL_DEVIATION_DB) / recording.active_rms
         return Crop(recording, part, *self._draw_timing(recording, part), gain)
 
     def _draw_timing(self, recording: Recording, part: Part) -> tuple[float, float]:
         """Return the start and the playback speed of a crop that covers an audible block."""
-        speed = 2 ** (random.triangular(*part.production.semitone_range, 0.0) / 12)
+        semitones = random.triangular(*part.production.semitone_range, 0.0)
+        speed = 2 ** ((round(semitones) if part.production.keeps_tuning else semitones) / 12)
         span = self._seconds * speed * recording.sample_rate
         centre = (random.choice(recording.active_blocks) + 0.5) * ACTIVITY_BLOCK_LENGTH
         earliest = max(0.0, centre - span)

@@ -14,12 +14,12 @@ from partwise_training.separation.hybrid_network import HybridNetwork, HybridNet
 from partwise_training.separation.low_band import LowBandFilter
 from partwise_training.separation.masks import StereoMasks, convert_logits_to_masks
 from partwise_training.separation.network import NetworkSize
-from partwise_training.separation.pitch_network import PitchNetwork, PitchNetworkSize
+from partwise_training.separation.note_network import NoteNetwork, NoteNetworkSize
 from partwise_training.separation.transform import HOP_LENGTH, ShortTimeTransform
 
 CHUNK_FRAME_COUNT = 215 * HOP_LENGTH
 
-SeparatorSize = HybridNetworkSize | PitchNetworkSize
+SeparatorSize = HybridNetworkSize | NoteNetworkSize
 
 
 def _enable_mixed_precision(features: Tensor) -> torch.autocast:
@@ -77,9 +77,9 @@ class BaseSeparator(Separator):
 
 
 class DetailSeparator(Separator):
-    def __init__(self, tracks: Sequence[str], size: PitchNetworkSize) -> None:
+    def __init__(self, tracks: Sequence[str], size: NoteNetworkSize) -> None:
         super().__init__(tracks, size)
-        self.network = PitchNetwork(size, len(tracks))
+        self.network = NoteNetwork(size, len(tracks))
 
     def predict_masks(self, features: Tensor, stereo_width: Tensor) -> StereoMasks:
         with _enable_mixed_precision(features):
@@ -107,7 +107,7 @@ def load_separator(path: Path) -> Separator:
     size = (
         HybridNetworkSize(**{name: NetworkSize(**each) for name, each in fields.items()})
         if "low_band" in fields
-        else PitchNetworkSize(**fields)
+        else NoteNetworkSize(**fields)
     )
     separator = create_separator(metadata["tracks"], size)
     separator.load_state_dict(weights)

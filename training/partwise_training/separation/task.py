@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from partwise_training.separation.hybrid_network import HybridNetworkSize
-from partwise_training.separation.pitch_network import PitchNetworkSize
+from partwise_training.separation.note_network import NoteNetworkSize
 
 
 @dataclass(frozen=True)
@@ -11,6 +11,8 @@ class Production:
     """How an instrument is typically processed in a mix. Effect settings are drawn from it."""
 
     semitone_range: tuple[float, float] = (-4.0, 4.0)
+    # Shifts by whole semitones, so that the partials of unrelated stems overlap as in real music.
+    keeps_tuning: bool = False
     drive_probability: float = 0.15
     maximum_drive_db: float = 0.0
     doubling_probability: float = 0.0
@@ -44,7 +46,7 @@ class Task:
     name: str
     tracks: tuple[str, ...]
     parts: tuple[Part, ...]
-    size: HybridNetworkSize | PitchNetworkSize
+    size: HybridNetworkSize | NoteNetworkSize
     parent: str | None = None
     aligned_share: float = 0.5
     solo_weight: float = 1.0  # Of a source of solo recordings, relative to a song.

@@ -2,8 +2,13 @@ import numpy as np
 import pytest
 
 from partwise_training.audio import write_audio
-from partwise_training.separation.detail_tasks import GUITAR_TASK
-from partwise_training.separation.evaluate_details import pair_stems, read_recordings, score_clips
+from partwise_training.separation.detail_tasks import GUITAR_TASK, VOCALS_TASK
+from partwise_training.separation.evaluate_details import (
+    pair_stems,
+    read_recordings,
+    score_clips,
+    score_separated_songs,
+)
 
 FIRST, SECOND = np.random.default_rng(0).normal(0, 0.1, (2, 40_000, 2)).astype(np.float32)
 LEAD, ACOUSTIC = ("lead_guitar",), ("acoustic_guitar",)
@@ -53,3 +58,24 @@ def test_reads_only_the_stems_of_the_task(tmp_path):
     recordings = read_recordings(GUITAR_TASK, tmp_path)
 
     assert [list(references) for references in recordings] == [[("remaining_other",)]]
+
+
+def test_label_of_two_parts_belongs_to_the_first(tmp_path):
+    write_audio(tmp_path / "song/lead_vocal.wav", FIRST)
+
+    assert list(read_recordings(VOCALS_TASK, tmp_path)[0]) == [("lead_vocal",)]
+
+
+def test_separated_song_is_scored_against_its_clean_stems(tmp_path):
+    for label, stem in {"lead_vocal": FIRST, "back_vocal": SECOND, "bass": FIRST}.items():
+        write_audio(tmp_path / f"song/{label}.wav", stem / 4)
+
+    scores = score_separated_songs(
+        VOCALS_TASK,
+        tmp_path,
+        lambda mixtures: iter([{"vocals": mixtures[0]}]),
+        lambda parents: iter([{"lead_vocal": parents[0] - SECOND / 4, "back_vocal": SECOND / 4}]),
+    )
+
+    # The error is the leaked bass, with four times the energy of an equal split's error.
+    assert scores.gains["lead_vocal"] == pytest.approx([-6], abs=0.1)

@@ -4,18 +4,13 @@ import torch
 
 from partwise_training.separation.base_task import BASE_TASK, HARMONIC_LABEL
 from partwise_training.separation.features import BAND_COUNT
-from partwise_training.separation.loss import (
-    compute_error_power,
-    compute_loss,
-    compute_track_spectra,
-    reduce_error_power,
-)
+from partwise_training.separation.loss import compute_error_power, compute_loss, reduce_error_power
 from partwise_training.separation.mixer import plan_batch
 from partwise_training.separation.sampler import CropSampler, Origin
 
 
 def test_error_power_equals_that_of_the_masked_spectra(separator):
-    targets = compute_track_spectra(separator, torch.randn(2, 6, 2, 6144))
+    targets = separator.transform.compute_spectrum(torch.randn(12, 2, 6144)).unflatten(0, (2, 6))
     mixture = targets.sum(dim=1)
     masks, _ = separator.estimate_filters(mixture)
     error = separator.apply_mask(mixture, masks, track_index=1) - targets[:, 1]
