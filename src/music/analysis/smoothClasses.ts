@@ -4,7 +4,7 @@ import { traceBestPath } from './traceBestPath';
 
 const PROBABILITY_FLOOR = 0.01;
 /** The cost of a change of class on each beat of the bar. */
-const CHANGE_COSTS = [0.1, 0.7, 0.4, 0.7];
+const CHANGE_COSTS = [0.05, 0.3, 0.15, 0.3];
 
 /**
  * Returns the Viterbi path when every change of class on a given beat costs the same.

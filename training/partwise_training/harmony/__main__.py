@@ -12,23 +12,29 @@ app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 def render_corpus(
     examples_directory: Path,
     scores_directory: Annotated[Path, typer.Option(help="One DCML corpus per subdirectory.")],
+    charts_directory: Annotated[Path, typer.Option(help="The McGill Billboard chord charts.")],
+    library_directory: Annotated[Path, typer.Option(help="Sampled pianos and guitars.")],
     singing_directory: Annotated[Path, typer.Option(help="Unaccompanied singing, as Opus files.")],
     soundfonts: Annotated[list[Path], typer.Option("--soundfont")],
     style_directory: Path = Path("/usr/share/mma/lib"),
-    example_count: int = 1400,
+    example_count: int = 2400,
 ) -> None:
     """Render chord charts and classical scores into exactly labelled examples."""
     from partwise_training.harmony.accompaniment import list_styles
-    from partwise_training.harmony.preparation import render_examples
+    from partwise_training.harmony.preparation import RenderInputs, render_example
+    from partwise_training.harmony.transcriptions import read_transcription
+    from partwise_training.rendering.library import Library
 
-    render_examples(
+    inputs = RenderInputs(
         list_styles(style_directory),
+        list(map(read_transcription, sorted(charts_directory.glob("*/salami_chords.txt")))),
         sorted(scores_directory.glob("*/harmonies/*.tsv")),
         soundfonts,
         sorted(singing_directory.rglob("*.opus")),
-        example_count,
-        examples_directory,
+        Library(library_directory),
     )
+    for index in range(example_count):
+        render_example(index, inputs, examples_directory)
 
 
 @app.command("label")
@@ -52,7 +58,8 @@ def train_model(
     examples_directory: Path,
     checkpoint: Path,
     minutes: float = 9,
-    batch_size: Annotated[int | None, typer.Option(help="32 on CUDA, 4 on the CPU.")] = None,
+    batch_size: Annotated[int | None, typer.Option(help="32 on CUDA, 6 on the CPU.")] = None,
+    learning_rate: Annotated[float, typer.Option(help="The peak of the schedule.")] = 5e-3,
     resume_from: Path | None = None,
 ) -> None:
     """Train on the examples that are not held out, for a fixed wall time."""
@@ -66,11 +73,13 @@ def train_model(
     if not paths:
         raise typer.BadParameter(f"examples_directory {examples_directory} has no examples")
     network = load_network(resume_from) if resume_from else HarmonyNetwork()
-    device, default_batch_size = ("cuda", 32) if torch.cuda.is_available() else ("cpu", 4)
+    device, default_batch_size = ("cuda", 32) if torch.cuda.is_available() else ("cpu", 6)
     torch.backends.cudnn.benchmark = True
+    torch.set_flush_denormal(True)
     torch.nn.utils.convert_conv2d_weight_memory_format(network.to(device), torch.channels_last)
     dataset = Dataset(paths, torch.device(device))
-    train_network(network, dataset, checkpoint, 60 * minutes, batch_size or default_batch_size)
+    batch_size = batch_size or default_batch_size
+    train_network(network, dataset, checkpoint, 60 * minutes, batch_size, learning_rate)
 
 
 @app.command("export")

@@ -1,16 +1,17 @@
-"""Arranges a random chart for a band with MMA (Musical MIDI Accompaniment), plus a melody."""
+"""Arranges a chart for a band with MMA (Musical MIDI Accompaniment), plus a melody."""
 
 import math
 import re
 import subprocess
 import tempfile
+from collections.abc import Callable
 from pathlib import Path
 from typing import NamedTuple
 
 import mido
 import numpy as np
 
-from partwise_training.harmony.charts import Chart, ChartChord, generate_chart
+from partwise_training.harmony.charts import Chart, ChartChord
 from partwise_training.harmony.rendering import (
     DRUM_CHANNEL,
     MELODY_CHANNEL,
@@ -46,6 +47,9 @@ RHYTHMS = (
     ((1, 2.5, 4), "4"),
     ((1, 3), "2"),
 )
+
+ChartSource = Callable[[int, int, np.random.Generator], Chart]
+"""Returns a chart, given its bar count and its beats per bar."""
 
 
 class Style(NamedTuple):
@@ -132,12 +136,25 @@ def generate_melody(chart: Chart, random: np.random.Generator) -> list[Note]:
     return notes
 
 
-def arrange_chart(style: Style, random: np.random.Generator) -> Arrangement:
+def count_bars(beats_per_minute: float, beats_per_bar: int) -> int:
+    return math.ceil(RENDER_SECONDS * beats_per_minute / 60 / beats_per_bar) + 1
+
+
+def list_segments(chart: Chart) -> list[Segment]:
+    return [
+        Segment(beat, encode_chord(root, quality), bass, chart.key)
+        for beat, (root, quality, bass) in enumerate(chart.chords)
+    ]
+
+
+def arrange_chart(
+    style: Style, create_chart: ChartSource, random: np.random.Generator
+) -> Arrangement:
     tempo_pattern = next(name for name in TEMPO_RANGES if re.search(name, style.path.stem.lower()))
     beats_per_minute = random.uniform(*TEMPO_RANGES[tempo_pattern])
     beats_per_bar = style.beats_per_bar
-    bar_count = math.ceil(RENDER_SECONDS * beats_per_minute / 60 / beats_per_bar) + 1
-    chart = generate_chart(bar_count, beats_per_bar, random)
+    bar_count = count_bars(beats_per_minute, beats_per_bar)
+    chart = create_chart(bar_count, beats_per_bar, random)
 
     lines = [f"RndSeed {random.integers(1 << 30)}", f"Use {style.path}"]
     lines.append(f"Groove {random.choice(style.grooves)}")
@@ -156,10 +173,7 @@ def arrange_chart(style: Style, random: np.random.Generator) -> Arrangement:
         notes = pitched_notes if random.random() < 0.25 else notes
         notes += generate_melody(chart, random) if random.random() < 0.7 else []
         programs[MELODY_CHANNEL] = int(random.choice(MELODY_PROGRAMS))
-        segments = [
-            Segment(beat, encode_chord(root, quality), bass, chart.key)
-            for beat, (root, quality, bass) in enumerate(chart.chords)
-        ]
+        segments = list_segments(chart)
     positions = list(range(1, beats_per_bar + 1)) * bar_count
     rubato = random.choice([0, 0.01, 0.03])
     return Arrangement(notes, programs, positions, segments, beats_per_minute, rubato)

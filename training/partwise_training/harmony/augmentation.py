@@ -1,4 +1,4 @@
-"""Transposition, detuning, equalization, reverb and noise, applied to magnitude spectrograms."""
+"""Transposition, detuning, dynamics, filters, reverb and noise, on magnitude spectrograms."""
 
 import torch
 import torch.nn.functional as F
@@ -7,6 +7,7 @@ from torch import Tensor
 from partwise_training.harmony.dataset import Frames
 from partwise_training.harmony.spectrograms import (
     BANDS_PER_SEMITONE,
+    FRAME_RATE_RATIO,
     PITCH_FRAME_RATE,
     RHYTHM_FRAME_RATE,
     normalize_level,
@@ -18,6 +19,7 @@ MAXIMUM_TRANSPOSITION = 4
 MAXIMUM_DETUNING = 0.45
 MEL_BANDS_PER_SEMITONE = 0.25
 EQUALIZER_POINT_COUNT = 7
+DYNAMICS_POINT_COUNT = 6
 NOISE_ONLY_PROBABILITY = 0.01
 
 
@@ -53,6 +55,26 @@ def _sample_gain_curve(magnitudes: Tensor, log_deviation: float) -> Tensor:
     return (log_deviation * curve).exp()
 
 
+def _vary_dynamics(batch: Frames) -> Frames:
+    """Give half of the crops a level that drifts by up to 26 dB."""
+    points = torch.rand(len(batch.pitch), 1, DYNAMICS_POINT_COUNT, device=batch.pitch.device)
+    curve = F.interpolate(points, batch.rhythm.shape[1], mode="linear").mT
+    gains = (draw_uniform(curve, -3, 3).relu() * curve).exp()
+    return batch._replace(
+        rhythm=batch.rhythm * gains, pitch=batch.pitch * gains[:, ::FRAME_RATE_RATIO]
+    )
+
+
+def _filter_pitch_bands(magnitudes: Tensor) -> Tensor:
+    """Apply a room's narrow resonances, and at times the bass roll-off of a small microphone."""
+    octaves = torch.arange(magnitudes.shape[2], device=magnitudes.device) / (
+        12 * BANDS_PER_SEMITONE
+    )
+    roll_off = (draw_uniform(magnitudes, -4, 2.7) - octaves).relu()
+    resonances = torch.randn_like(magnitudes[:, :1]) * draw_uniform(magnitudes, 0, 0.2)
+    return magnitudes * (resonances - 1.5 * roll_off).exp()
+
+
 def _degrade_magnitudes(magnitudes: Tensor, frame_rate: int) -> Tensor:
     """Add an exponential reverb tail and a noise floor, then equalize and compress or expand."""
     power = normalize_level(magnitudes).square()
@@ -85,8 +107,9 @@ def augment_batch(batch: Frames) -> Frames:
     limit = MAXIMUM_TRANSPOSITION + 0.5
     detuning = MAXIMUM_DETUNING * draw_uniform(batch.pitch, -1, 1) ** 3
     batch = transpose_batch(batch, draw_uniform(batch.pitch, -limit, limit).round() + detuning)
+    batch = _vary_dynamics(batch)
     batch = _silence_items(batch, draw_uniform(batch.pitch, 0, 1) > NOISE_ONLY_PROBABILITY)
     return batch._replace(
         rhythm=_degrade_magnitudes(batch.rhythm, RHYTHM_FRAME_RATE),
-        pitch=_degrade_magnitudes(batch.pitch, PITCH_FRAME_RATE),
+        pitch=_degrade_magnitudes(_filter_pitch_bands(batch.pitch), PITCH_FRAME_RATE),
     )

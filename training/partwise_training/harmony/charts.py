@@ -46,6 +46,8 @@ MINOR_DEGREES = {
 }
 BLUES_DEGREES = (0, 0, 0, 0, 5, 5, 0, 0, 7, 5, 0, 7)
 MINOR_SCALE = (0, 2, 3, 5, 7, 8, 10)
+SCALES = {False: MAJOR_SCALE, True: MINOR_SCALE}
+"""Keyed by whether the key is minor."""
 BLUES_SCALE = (0, 3, 5, 7, 10)
 
 
@@ -105,5 +107,5 @@ def generate_chart(bar_count: int, beats_per_bar: int, random: np.random.Generat
     while len(chords) < beat_count:
         phrase = _generate_phrase(tonic, is_minor, beats_per_bar, random)
         chords += phrase * int(random.integers(1, 3))
-    scale = [(tonic + step) % 12 for step in (MINOR_SCALE if is_minor else MAJOR_SCALE)]
+    scale = [(tonic + step) % 12 for step in SCALES[is_minor]]
     return Chart(chords[:beat_count], encode_key(tonic, is_minor), scale)

@@ -18,6 +18,6 @@ def dataset(tmp_path):
     arrangement = Arrangement([], {}, [1, 2, 3] * 5, [segment], 120, 0)
     labels = create_labels(arrangement, np.arange(1, 17) / 2)
     path = tmp_path / "charts/tone.0.npz"
-    save_example(path, create_example(np.column_stack([mono, mono]).astype(np.float32), labels))
+    save_example(path, create_example(mono.astype(np.float32), labels))
     torch.manual_seed(0)
     return Dataset([path], torch.device("cpu"))

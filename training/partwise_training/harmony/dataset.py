@@ -18,7 +18,7 @@ from partwise_training.harmony.spectrograms import (
 )
 from partwise_training.harmony.vocabulary import NO_BASS, NO_CHORD
 
-SOURCE_WEIGHTS = {"recordings": 0.53, "charts": 0.17, "scores": 0.3}
+SOURCE_WEIGHTS = {"recordings": 0.4, "charts": 0.14, "comping": 0.16, "scores": 0.3}
 HELD_OUT_PERCENT = 7
 CROP_SECONDS = 16
 CROP_OVERHANG = 0.1

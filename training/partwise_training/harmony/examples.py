@@ -42,10 +42,10 @@ def _get_spectrograms() -> Spectrograms:
     return Spectrograms()
 
 
-def create_example(samples: Samples, labels: Labels) -> Example:
+def create_example(mono: Samples, labels: Labels) -> Example:
     rhythm, pitch = (
         (compress_magnitudes(magnitudes) * QUANTIZATION_SCALE).round().byte().numpy()
-        for magnitudes in _get_spectrograms()(torch.from_numpy(samples[:, 0] + samples[:, 1]))
+        for magnitudes in _get_spectrograms()(torch.from_numpy(mono))
     )
     return Example(rhythm, pitch, labels)
 

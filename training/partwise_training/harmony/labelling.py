@@ -47,8 +47,7 @@ class Labeller:
         self._key_network = CNNKeyRecognitionProcessor()
         self._chord_network = NetworkInterface(ChordNet(None), MODEL_NAMES[0], False)
 
-    def label_excerpt(self, samples: Samples) -> Labels:
-        mono = (samples[:, 0] + samples[:, 1]) / 2
+    def label_excerpt(self, mono: Samples) -> Labels:
         signal = Signal(mono / np.abs(mono).max(), sample_rate=SAMPLE_RATE)
         chords, basses = self._label_chords(np.asarray(signal))
         times = np.arange(len(chords), dtype=np.float64) * CHORD_HOP_LENGTH / CHORD_SAMPLE_RATE

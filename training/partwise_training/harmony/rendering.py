@@ -1,35 +1,37 @@
-"""Renders an arrangement through FluidSynth, with tempo drift, and returns its exact labels."""
+"""Performs an arrangement with tempo drift and a singer, and returns its exact labels."""
 
-import subprocess
-import tempfile
+from collections.abc import Callable
 from dataclasses import dataclass
-from pathlib import Path
 from typing import NamedTuple
 
-import mido
 import numpy as np
 from numpy.typing import NDArray
 from scipy.ndimage import gaussian_filter1d
 
-from partwise_training.audio import SAMPLE_RATE, Samples, read_audio
+from partwise_training.audio import Samples
 from partwise_training.harmony.examples import Labels
 from partwise_training.harmony.vocabulary import KEY_COUNT, NO_BASS, NO_CHORD, UNLABELLED
 
 RENDER_SECONDS = 30
 DRUM_CHANNEL = 9
 MELODY_CHANNEL = 0
-TICKS_PER_SECOND = 960
-PITCH_WHEEL_SEMITONE = 4096
+ACCOMPANIMENT_CHANNEL = 1
+RITARDANDO_PROBABILITY = 0.04
+SINGER_LEVEL_RANGE_DB = (-6, 9)
 
 
 class Note(NamedTuple):
-    """`start` and `duration` are in beats."""
+    """`start` and `duration` are in beats until `schedule_notes` converts them to seconds."""
 
     start: float
     duration: float
     pitch: int
     velocity: int
     channel: int
+
+
+Instrument = Callable[[list[Note], np.random.Generator], Samples]
+"""Maps notes in seconds to RENDER_SECONDS of mono audio."""
 
 
 class Segment(NamedTuple):
@@ -59,7 +61,8 @@ def compute_beat_times(
     """Return the time of each beat, followed by the time at which the last beat ends."""
     beat_count = len(arrangement.beat_positions)
     drift = 3 * gaussian_filter1d(random.normal(size=beat_count), 3)
-    log_ratios = arrangement.rubato * (drift + 0.35 * random.normal(size=beat_count))
+    ritardandos = gaussian_filter1d(9.0 * (random.random(beat_count) < RITARDANDO_PROBABILITY), 0.8)
+    log_ratios = arrangement.rubato * (drift + ritardandos + 0.35 * random.normal(size=beat_count))
     intervals = 60 / arrangement.beats_per_minute * np.exp(log_ratios)
     return np.cumsum([random.uniform(0.05, 0.8), *intervals])
 
@@ -80,56 +83,38 @@ def create_labels(arrangement: Arrangement, beat_times: NDArray[np.float64]) -> 
     )
 
 
-def _write_midi(
-    path: Path,
-    arrangement: Arrangement,
-    beat_times: NDArray[np.float64],
-    random: np.random.Generator,
-) -> None:
-    """Write the notes with timing jitter, and the melody channel with vibrato."""
-    events = [
-        (0.0, mido.Message("program_change", channel=channel, program=program))
-        for channel, program in arrangement.programs.items()
-    ]
+def schedule_notes(
+    notes: list[Note], beat_times: NDArray[np.float64], random: np.random.Generator
+) -> list[Note]:
+    """Return the notes that start within RENDER_SECONDS, in seconds and with timing jitter."""
+    scheduled_notes = []
     beat_indices = np.arange(len(beat_times))
-    for start, duration, pitch, velocity, channel in arrangement.notes:
-        onset, offset = np.interp([start, start + duration], beat_indices, beat_times)
-        onset += random.uniform(-0.008, 0.008)
-        note_on = mido.Message("note_on", channel=channel, note=pitch, velocity=velocity)
-        note_off = mido.Message("note_off", channel=channel, note=pitch)
-        if onset < RENDER_SECONDS:
-            events += [(onset, note_on), (max(offset - 0.01, onset + 0.02), note_off)]
-    depth = random.uniform(0, 0.7) * PITCH_WHEEL_SEMITONE
-    for time in np.arange(0, RENDER_SECONDS, 0.025):
-        bend = round(depth * np.sin(2 * np.pi * 5.7 * time))
-        events.append((float(time), mido.Message("pitchwheel", channel=MELODY_CHANNEL, pitch=bend)))
-
-    events.sort(key=lambda event: event[0])
-    ticks = np.rint([TICKS_PER_SECOND * time for time, _ in events])
-    for (_, message), delta in zip(events, np.diff(ticks, prepend=0), strict=True):
-        message.time = int(delta)
-    mido.MidiFile(tracks=[mido.MidiTrack(message for _, message in events)]).save(path)
+    for note in notes:
+        beats = [note.start, note.start + note.duration]
+        start, end = np.interp(beats, beat_indices, beat_times).tolist()
+        start += random.uniform(-0.008, 0.008)
+        if start < RENDER_SECONDS:
+            duration = max(end - start - 0.01, 0.02)
+            scheduled_notes.append(note._replace(start=start, duration=duration))
+    return scheduled_notes
 
 
 def render_arrangement(
-    arrangement: Arrangement, soundfont_path: Path, random: np.random.Generator
+    arrangement: Arrangement,
+    instrument: Instrument,
+    singer: Instrument | None,
+    random: np.random.Generator,
 ) -> tuple[Samples, Labels]:
+    """Return mono audio and its labels. If `singer` is None, `instrument` plays the melody too."""
     beat_times = compute_beat_times(arrangement, random)
-    settings = {
-        "synth.dynamic-sample-loading": 1,
-        "synth.chorus.active": 0,
-        "synth.polyphony": 64,
-        "synth.sample-rate": SAMPLE_RATE // 2,
-        "audio.file.format": "float",
-    }
-    options = [f"-o{name}={value}" for name, value in settings.items()]
-    with tempfile.TemporaryDirectory() as directory:
-        midi_path, audio_path = Path(directory, "input.mid"), Path(directory, "output.wav")
-        _write_midi(midi_path, arrangement, beat_times, random)
-        command = ["fluidsynth", "-niq", *options, f"-F{audio_path}"]
-        subprocess.run([*command, soundfont_path, midi_path], check=True, capture_output=True)
-        samples = read_audio(audio_path)[: RENDER_SECONDS * SAMPLE_RATE]
-    return samples, create_labels(arrangement, beat_times)
+    labels = create_labels(arrangement, beat_times)
+    notes = schedule_notes(arrangement.notes, beat_times, random)
+    melody = [note for note in notes if note.channel == MELODY_CHANNEL]
+    if singer is None or not melody:
+        return instrument(notes, random), labels
+    accompaniment = instrument([note for note in notes if note.channel != MELODY_CHANNEL], random)
+    gain = accompaniment.std() * 10 ** (random.uniform(*SINGER_LEVEL_RANGE_DB) / 20)
+    return accompaniment + gain * singer(melody, random), labels
 
 
 def mix_singing(samples: Samples, singing: Samples, random: np.random.Generator) -> Samples:

@@ -7,8 +7,9 @@ from pathlib import Path
 
 import numpy as np
 
-from partwise_training.harmony.charts import MINOR_SCALE
+from partwise_training.harmony.charts import SCALES
 from partwise_training.harmony.rendering import (
+    ACCOMPANIMENT_CHANNEL,
     MELODY_CHANNEL,
     RENDER_SECONDS,
     Arrangement,
@@ -16,7 +17,6 @@ from partwise_training.harmony.rendering import (
     Segment,
 )
 from partwise_training.harmony.vocabulary import UNLABELLED, encode_chord, encode_key
-from partwise_training.rendering.chart import MAJOR_SCALE
 
 Row = dict[str, str]
 
@@ -33,11 +33,11 @@ CHORD_TYPE_QUALITIES = {
     "mm7": "min7",
 }
 NUMERALS = ("i", "ii", "iii", "iv", "v", "vi", "vii")
-SCALES = {False: MAJOR_SCALE, True: MINOR_SCALE}
 MINIMUM_NOTE_COUNT = 250
 ONSETS_PER_SECOND_RANGE = (1.8, 7)
 TEMPO_RANGE = (60, 180)
-ACCOMPANIMENT_CHANNEL = 1
+SHORTEST_SUNG_BEATS = 0.45
+PHRASE_BEATS = 6
 ACCOMPANIMENT_PROGRAMS = (0, 0, 0, 0, 0, 0, 0, 1, 6, 24, 48, 48)
 VOICE_PROGRAMS = (52, 53, 53, 54, 85, 40, 42, 66, 68, 70)
 
@@ -108,14 +108,50 @@ def _apply_pedal(notes: list[Note], segments: list[Segment]) -> list[Note]:
     return held_notes[::-1]
 
 
-def _extract_voice(notes: list[Note], transposition: int) -> list[Note]:
-    """Return the highest line of `notes` on the melody channel."""
-    voice: list[Note] = []
+def _choose_articulation(
+    notes: list[Note], segments: list[Segment], random: np.random.Generator
+) -> list[Note]:
+    """Return `notes` with the pedal, staccato or as written."""
+    articulation = random.choice(["pedal", "staccato", "written"], p=[0.4, 0.25, 0.35])
+    if articulation == "staccato":
+        ratio = random.uniform(0.25, 0.6)
+        return [
+            note._replace(duration=ratio * note.duration) if note.duration <= 1 else note
+            for note in notes
+        ]
+    return _apply_pedal(notes, segments) if articulation == "pedal" else notes
+
+
+def _select_melody(notes: list[Note]) -> list[Note]:
+    """Return the highest line of `notes`, thinned to a speed that a voice can sing."""
+    melody: list[Note] = []
+    next_start = 0.0
     for note in sorted(notes, key=lambda note: (note.start, -note.pitch)):
-        is_free = not voice or note.start >= voice[-1].start + voice[-1].duration - 1e-6
-        if is_free and 60 <= note.pitch <= 84:
-            voice.append(note._replace(pitch=note.pitch + transposition, channel=MELODY_CHANNEL))
-    return voice
+        if note.start >= next_start and 60 <= note.pitch <= 84:
+            melody.append(note)
+            next_start = note.start + max(note.duration, SHORTEST_SUNG_BEATS) - 1e-6
+    return melody
+
+
+def _split_voice(notes: list[Note], random: np.random.Generator) -> tuple[list[Note], list[Note]]:
+    """Return an accompaniment, which may double the melody, and a voice that rests at times."""
+    is_phrase_sung = random.random(int(notes[-1].start / PHRASE_BEATS) + 1) < 0.8
+    melody = [
+        note for note in _select_melody(notes) if is_phrase_sung[int(note.start / PHRASE_BEATS)]
+    ]
+    transposition = int(random.choice([0, -12, -12]))
+    voice = [
+        Note(
+            start,
+            max(duration, SHORTEST_SUNG_BEATS),
+            pitch + transposition,
+            velocity,
+            MELODY_CHANNEL,
+        )
+        for start, duration, pitch, velocity, _ in melody
+    ]
+    is_doubled = random.random() < 0.4
+    return [note for note in notes if is_doubled or note not in melody], voice
 
 
 def arrange_score(harmonies_path: Path, random: np.random.Generator) -> Arrangement:
@@ -155,8 +191,8 @@ def arrange_score(harmonies_path: Path, random: np.random.Generator) -> Arrangem
             velocity = int(loudness + 12 * np.sin(start / 5) + random.uniform(-10, 10))
             notes.append(Note(start, duration, pitch, velocity, ACCOMPANIMENT_CHANNEL))
 
-    voice = _extract_voice(notes, int(random.choice([0, -12]))) if random.random() < 0.6 else []
-    accompaniment = _apply_pedal(notes, segments) if random.random() < 0.4 else notes
+    notes, voice = _split_voice(notes, random) if random.random() < 0.7 else (notes, [])
+    accompaniment = _choose_articulation(notes, segments, random)
     programs = {
         ACCOMPANIMENT_CHANNEL: int(random.choice(ACCOMPANIMENT_PROGRAMS)),
         MELODY_CHANNEL: int(random.choice(VOICE_PROGRAMS)),

@@ -21,7 +21,14 @@ def test_training_saves_updated_finite_weights(dataset, tmp_path):
     network = HarmonyNetwork()
     initial_bias = network.chord_head.bias.clone()
 
-    train_network(network, dataset, tmp_path / "harmony.pt", duration_seconds=1e-6, batch_size=2)
+    train_network(
+        network,
+        dataset,
+        tmp_path / "harmony.pt",
+        duration_seconds=1e-6,
+        batch_size=2,
+        learning_rate=0.01,
+    )
 
     saved_network = load_network(tmp_path / "harmony.pt")
     assert not saved_network.chord_head.bias.equal(initial_bias)

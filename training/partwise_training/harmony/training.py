@@ -18,7 +18,6 @@ from partwise_training.muon import Muon
 from partwise_training.schedule import get_learning_rate_factor
 
 LOSS_WEIGHTS = {"beat": 6.0, "downbeat": 1.0, "chord": 1.0, "bass": 0.4, "key": 0.5}
-LEARNING_RATE = 5e-3
 WEIGHT_DECAY = 0.1
 MAXIMUM_GRADIENT_NORM = 10.0
 REPORT_INTERVAL_SECONDS = 30
@@ -58,15 +57,16 @@ def train_network(
     checkpoint_path: Path,
     duration_seconds: float,
     batch_size: int,
+    learning_rate: float,
 ) -> None:
     """Train in place. The averaged weights are saved at every report and at the end."""
     is_on_gpu = next(network.parameters()).is_cuda
-    optimizer = Muon(network, LEARNING_RATE, WEIGHT_DECAY)
+    optimizer = Muon(network, learning_rate, WEIGHT_DECAY)
     average = WeightAverage(network, decay=0.998)
     start_time = report_time = time.monotonic()
     recent_losses, step_count, progress = [], 0, 0.0
     while progress < 1:
-        optimizer.learning_rate = LEARNING_RATE * get_learning_rate_factor(progress)
+        optimizer.learning_rate = learning_rate * get_learning_rate_factor(progress)
         batch = augment_batch(dataset.sample_batch(batch_size))
         with torch.autocast("cuda", torch.bfloat16, enabled=is_on_gpu):
             logits = network(batch.rhythm, batch.pitch)
