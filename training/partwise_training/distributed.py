@@ -1,7 +1,4 @@
-"""Data-parallel training under `torchrun`. Without it, there is one process and nothing to share.
-
-On a CPU, one process per core is faster than one process with several threads.
-"""
+"""Data-parallel training under `torchrun`. Without it, these functions have nothing to share."""
 
 from collections.abc import Sequence
 

@@ -101,7 +101,7 @@ def run_training(
     hop_count: Annotated[
         int, typer.Option(min=4, help="Crop length in 46 ms hops.")
     ] = DEFAULT_HOP_COUNT,
-    rendered_share: Share = 0.35,
+    rendered_share: Share = 0.22,
     self_training_share: Share = 0.0,
     low_band_only: Annotated[bool, typer.Option(help="Freeze the full-band networks.")] = False,
     freeze_normalization: bool = False,
