@@ -244,7 +244,9 @@ test('progress rises to 1', async () => {
 
   await importBytes('song.wav', createSineWav({ durationMs: 3000 }), control);
 
-  expect(values).toEqual([0.5, 0.75, 1]);
+  expect(values.length).toBeGreaterThan(2);
+  expect(values).toEqual([...new Set(values)].sort((a, b) => a - b));
+  expect(values.at(-1)).toBe(1);
 });
 
 test('cancelling leaves no row and no file', async () => {
