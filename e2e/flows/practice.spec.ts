@@ -53,7 +53,10 @@ test('the demo song is in C, and its G chord is shown as V', async ({
   await getButton(page, 'Chords').click();
 
   await getButton(page, 'Find chords').click();
-  await expect(getButton(page, /^Key /)).toHaveText('Key C', LONG_TIMEOUT);
+  await expect(getButton(page, /^Key /)).toHaveAccessibleName(
+    'Key C',
+    LONG_TIMEOUT,
+  );
   await expect(getButton(page, /^G, beat \d, 0:03/).first()).toBeVisible();
 
   await page.getByRole('radio', { name: 'Numbers' }).click();
