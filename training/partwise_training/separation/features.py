@@ -4,7 +4,7 @@ import torch
 import torch.nn.functional as F
 from torch import Tensor, nn
 
-from partwise_training.separation.transform import BIN_COUNT, get_row_bins
+from partwise_training.separation.transform import BIN_COUNT, get_hop_phase_signs, get_row_bins
 
 # (band count, bins per band), from low to high frequency. Bands are single bins below 2067 Hz.
 BAND_LAYOUT = ((192, 1), (64, 2), (48, 4), (32, 8), (16, 16), (32, 32))
@@ -78,7 +78,7 @@ class FeatureExtractor(nn.Module):
         super().__init__()
         bin_rows = get_row_bins().argsort()
         conjugation_signs = torch.where(bin_rows < BIN_COUNT // 2, 1.0, -1.0)
-        hop_phase_signs = 1.0 - 2 * (torch.arange(BIN_COUNT) % 2)
+        hop_phase_signs = get_hop_phase_signs(BIN_COUNT)
         self.band_shares = nn.Buffer(torch.tensor(BAND_WIDTHS) / BIN_COUNT, persistent=False)
         self.bin_rows = nn.Buffer(bin_rows.int(), persistent=False)
         self.conjugation_signs = nn.Buffer(conjugation_signs[:, None], persistent=False)

@@ -10,7 +10,7 @@ import torch.nn.functional as F
 from torch import Tensor, nn
 
 from partwise_training.separation.masks import StereoMasks
-from partwise_training.separation.transform import BIN_COUNT, RADIX
+from partwise_training.separation.transform import BIN_COUNT, RADIX, get_hop_phase_signs
 
 LOW_BIN_COUNT = RADIX  # Up to 689 Hz. Each of these bins is also a band.
 # A spectrum's first rows hold the lower half of these bins. Its last rows hold the upper half,
@@ -25,7 +25,7 @@ class LowBandFilter(nn.Module):
         super().__init__()
         signs = torch.ones(2, LOW_BIN_COUNT, 1, 1)
         signs[1, LOW_BIN_COUNT // 2 :] = -1
-        hop_phase_signs = 1.0 - 2 * (torch.arange(LOW_BIN_COUNT) % 2)
+        hop_phase_signs = get_hop_phase_signs(LOW_BIN_COUNT)
         self.conjugation_signs = nn.Buffer(signs, persistent=False)
         self.hop_phase_signs = nn.Buffer(hop_phase_signs[:, None, None], persistent=False)
 

@@ -20,6 +20,7 @@ from partwise_training.separation.pitch_features import (
     build_combs,
     build_envelope_filters,
 )
+from partwise_training.separation.pitch_network import build_register_encoding
 
 FRAMES_PER_NOTE = 2
 PITCHES_PER_NOTE = FRAMES_PER_NOTE * STEPS_PER_SEMITONE
@@ -74,9 +75,8 @@ class NoteNetwork(nn.Module):
         combs = build_combs(HARMONIC_GROUPS).transpose(0, 1).flatten(0, 1)
         self.combs = nn.Buffer(combs, persistent=False)
         self.noise_shapes = nn.Buffer(build_envelope_filters() + NOISE_FLOOR, persistent=False)
-        orders = torch.arange(1, REGISTER_COMPONENT_COUNT + 1)
-        angles = torch.linspace(0, torch.pi, SEMITONE_COUNT)[:, None] * orders
-        self.register_encoding = nn.Buffer(angles.cos() / orders, persistent=False)
+        encoding = build_register_encoding(SEMITONE_COUNT, REGISTER_COMPONENT_COUNT)
+        self.register_encoding = nn.Buffer(encoding, persistent=False)
 
         self.pitch_input = nn.Linear(PITCH_FEATURE_COUNT, pitch_width)
         self.note_input = nn.Linear(PITCHES_PER_NOTE * pitch_width, width)

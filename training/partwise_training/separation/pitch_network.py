@@ -60,6 +60,13 @@ def build_filters(frequencies: Tensor, relative_width: float) -> Tensor:
     return (1 - (centers - frequencies[..., None]).abs() / half_widths).clamp(min=0)
 
 
+def build_register_encoding(pitch_count: int, component_count: int) -> Tensor:
+    """Return cosines [pitch, component] that encode each pitch's position in the range."""
+    orders = torch.arange(1, component_count + 1)
+    angles = torch.linspace(0, math.pi, pitch_count)[:, None] * orders
+    return angles.cos() / orders
+
+
 def _average_frames(values: Tensor) -> Tensor:
     """Return the moving average of [batch, frame, channel], with zeros past the ends."""
     padded = F.pad(values, (0, 0, CONTEXT_FRAME_COUNT // 2, CONTEXT_FRAME_COUNT // 2))
@@ -97,9 +104,9 @@ class PitchNetwork(nn.Module):
         width, frame_width = size.pitch_channel_count, size.frame_channel_count
         self.pitch_input = nn.Linear(2 * STACKED_HARMONIC_COUNT + 4, width)
         self.register_input = nn.Linear(REGISTER_COMPONENT_COUNT, width)
-        orders = torch.arange(1, REGISTER_COMPONENT_COUNT + 1)
-        angles = torch.linspace(0, math.pi, PITCH_COUNT)[:, None] * orders
-        self.register_encoding = self._create_constant(angles.cos() / orders)
+        self.register_encoding = self._create_constant(
+            build_register_encoding(PITCH_COUNT, REGISTER_COMPONENT_COUNT)
+        )
         self.convolutions = nn.ModuleList(
             nn.Conv2d(width, width, 3, padding=(dilation, 1), dilation=(dilation, 1))
             for dilation in (1, 3)
@@ -123,7 +130,7 @@ class PitchNetwork(nn.Module):
     def _create_constant(values: Tensor) -> Tensor:
         return nn.Buffer(values.contiguous(), persistent=False)
 
-    def forward(self, features: Tensor, context: Tensor | float = 0.0) -> Tensor:
+    def forward(self, features: Tensor, context: Tensor) -> Tensor:
         """`context` [batch, frame, pitch, channel] is added to the candidates' descriptions."""
         mid, side, pan = features[:, :INPUT_FEATURE_COUNT].transpose(2, 3).unbind(1)
         level = torch.maximum(mid, side)

@@ -27,6 +27,11 @@ def get_row_bins() -> Tensor:
     return torch.minimum(bins, WINDOW_LENGTH - 1 - bins)
 
 
+def get_hop_phase_signs(bin_count: int) -> Tensor:
+    """Return each bin's sign of the phase advance over one hop, which alternates between bins."""
+    return 1.0 - 2 * (torch.arange(bin_count) % 2)
+
+
 def _build_first_stage() -> Tensor:
     """Return matrices of shape [n2, (k1, real/imaginary), n1]."""
     indices = torch.arange(RADIX, dtype=torch.float64)
