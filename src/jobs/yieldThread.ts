@@ -1,8 +1,8 @@
 import type { FileSystem } from '../services/fileSystem';
 
 /**
- * Resolves in a new task, as any native call does. A timer would stall while an Android
- * app is in the background. `filePath` is any existing file.
+ * Yields the JS thread by awaiting a native call, because timers do not fire while an
+ * Android app is in the background. `filePath` must name an existing file.
  */
 export async function yieldThread(
   fileSystem: FileSystem,
