@@ -8,18 +8,39 @@ import torch
 from torch import Tensor
 
 from partwise_training.audio import read_audio, write_audio
-from partwise_training.separation.base_task import HARMONIC_LABEL, HARMONIC_TRACKS
+from partwise_training.separation.base_task import BASE_TASK, HARMONIC_LABEL, HARMONIC_TRACKS
 from partwise_training.separation.prepare import UNLABELLED, find_stem_files
 from partwise_training.separation.sampler import MODEL_LABELLED_SOURCE
 from partwise_training.separation.separator import CHUNK_FRAME_COUNT, Separator
 from partwise_training.separation.transform import HOP_LENGTH
 
 # The teacher often confuses guitar, piano and other, so only their sum is kept.
-LABELS = ("vocals", "drums", "bass", HARMONIC_LABEL)
+# Each limit applies to `measure_overlap`, and rejects about half of the estimates.
+MAXIMUM_OVERLAPS = {"vocals": 0.28, "drums": 0.28, "bass": 0.28, HARMONIC_LABEL: 0.63}
+INSTRUMENT_LABELS = {
+    label
+    for part in BASE_TASK.parts
+    if set(part.tracks).issubset(HARMONIC_TRACKS)
+    for label in part.labels
+}
 # An estimate with less than this share of the mixture's energy is mostly leakage.
 MINIMUM_ENERGY_SHARE = 0.02
 # An estimate can peak above its mixture.
 HEADROOM_GAIN = 0.5
+
+
+def measure_overlap(estimate: Tensor, mixture: Tensor) -> float:
+    """Return the correlation of `estimate` with the rest of `mixture`, over its own energy.
+
+    It is 0 where the teacher's mask is 0 or 1, and 1 where an undecided mask is 0.5.
+    """
+    return float((estimate * (mixture - estimate)).sum() / estimate.square().sum())
+
+
+def get_harmonic_label(source: str) -> str:
+    """Return LABEL for a source named *-LABEL, whose mixes have no other harmonic instrument."""
+    suffix = source.rpartition("-")[2]
+    return suffix if suffix in INSTRUMENT_LABELS else HARMONIC_LABEL
 
 
 @torch.no_grad()
@@ -31,7 +52,12 @@ def _estimate_stems(teacher: Separator, mixture: Tensor) -> dict[str, Tensor]:
     stems = dict(zip(teacher.tracks, tracks, strict=True))
     stems[HARMONIC_LABEL] = sum(stems[track] for track in HARMONIC_TRACKS)
     minimum_energy = MINIMUM_ENERGY_SHARE * mixture.square().sum()
-    return {label: stems[label] for label in LABELS if stems[label].square().sum() > minimum_energy}
+    return {
+        label: stems[label]
+        for label, maximum_overlap in MAXIMUM_OVERLAPS.items()
+        if stems[label].square().sum() > minimum_energy
+        and measure_overlap(stems[label], mixture) < maximum_overlap
+    }
 
 
 def _read_whole_chunks(path: Path) -> Iterator[Tensor]:
@@ -51,12 +77,17 @@ def label_mixtures(teacher: Separator, directories: Sequence[Path], output_direc
     rows = []
     for file_index, file in enumerate(files):
         for chunk_index, mixture in enumerate(_read_whole_chunks(file.path)):
-            for label, stem in _estimate_stems(teacher, mixture).items():
+            stems = _estimate_stems(teacher, mixture)
+            if HARMONIC_LABEL in stems:
+                stems[get_harmonic_label(file.source)] = stems.pop(HARMONIC_LABEL)
+            for label, stem in stems.items():
                 path = Path("songs", f"{file_index}-{chunk_index}", f"{label}.flac")
                 write_audio(output_directory / path, stem.T.numpy())
                 rows.append((path.as_posix(), MODEL_LABELLED_SOURCE, file.license))
     if not rows:
         names = ", ".join(map(str, directories))
-        raise ValueError(f"No solo/{UNLABELLED}/SOURCE/* files of 10 s or more in {names}")
+        raise ValueError(
+            f"No solo/{UNLABELLED}/SOURCE/* file in {names} has 10 s with a confident estimate"
+        )
     with (output_directory / "manifest.csv").open("w", newline="") as manifest:
         csv.writer(manifest).writerows([("path", "source", "license"), *rows])
