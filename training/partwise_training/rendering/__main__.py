@@ -10,9 +10,9 @@ import typer
 from numpy.random import Generator
 
 from partwise_training.audio import SAMPLE_RATE, Samples
+from partwise_training.opus import write_opus
 from partwise_training.rendering.distributions import choose_item
 from partwise_training.rendering.library import Library, read_mono
-from partwise_training.rendering.opus import write_opus
 from partwise_training.rendering.song import PLAYERS, render_song
 from partwise_training.separation.prepare import find_stem_files
 from partwise_training.separation.sampler import RENDERED_SOURCE_PREFIX

@@ -27,6 +27,7 @@ from partwise_training.separation.evaluate_details import (
     score_separated_songs,
 )
 from partwise_training.separation.low_band_training import LowBandTrainer
+from partwise_training.separation.packs import write_packs
 from partwise_training.separation.prepare import prepare_corpus
 from partwise_training.separation.self_training import label_mixtures
 from partwise_training.separation.separator import (
@@ -40,6 +41,7 @@ from partwise_training.separation.train import Model
 
 DEFAULT_BATCH_SIZE, DEFAULT_HOP_COUNT = (24, 128) if torch.cuda.is_available() else (4, 64)
 DETAIL_HOP_COUNT = 48
+RESUME_LEARNING_RATE = 0.001
 
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 InputDirectory = Annotated[Path, typer.Argument(exists=True, file_okay=False)]
@@ -78,6 +80,17 @@ def run_preparation(
     recordings = prepare_corpus(directories, output_directory, exclude_non_commercial)
     hours = sum(each.frame_count / each.sample_rate for each in recordings) / 3600
     print(f"{len(recordings)} recordings, {hours:.1f} hours")
+
+
+@app.command("pack")
+def run_packing(
+    directories: InputDirectories,
+    output_directory: Annotated[Path, typer.Option(help="Must not exist.")],
+    megabytes: Annotated[int, typer.Option(min=1)] = 40,
+) -> None:
+    """Compress the stems of each directory into stem directories of a limited size."""
+    packs = write_packs(directories, output_directory, megabytes * 10**6)
+    print(f"{len(packs)} packs in {output_directory}")
 
 
 @app.command("label")
@@ -128,6 +141,7 @@ def run_detail_training(
     learning_rate: float = 0.002,
     batch_size: Annotated[int, typer.Option(min=1)] = 6,
     rendered_share: Share = 0.5,
+    self_training_share: Share = 0.0,
 ) -> None:
     """Train a detail model on inputs with the leakage of BASE_CHECKPOINT.
 
@@ -136,7 +150,7 @@ def run_detail_training(
     task = DETAIL_TASKS[task_name]
     separator = transfer_separator(open_separator(task, resume_from, DetailSeparator), task)
     base = open_separator(BASE_TASK, base_checkpoint, BaseSeparator)
-    options = BatchOptions(batch_size, DETAIL_HOP_COUNT, rendered_share, self_training_share=0)
+    options = BatchOptions(batch_size, DETAIL_HOP_COUNT, rendered_share, self_training_share)
     corpus = load_corpus(corpus_directory, select_device())
     trainer = DetailTrainer(separator, task, corpus, options, base)
     trainer.train(60 * minutes, learning_rate, output_checkpoint)
@@ -148,6 +162,31 @@ def run_export(checkpoint: InputFile, output_file: Path) -> None:
     from partwise_training.separation.export import export_separator
 
     export_separator(load_separator(checkpoint), output_file)
+
+
+@app.command("build")
+def run_build(
+    directories: InputDirectories,
+    output_directory: Annotated[Path, typer.Option()],
+    minutes: Annotated[float, typer.Option(min=0.001)],
+    resume_from: OptionalFile = None,
+    exclude_non_commercial: bool = False,
+) -> None:
+    """Run prepare, train and export in one process, and write base.pt and base.tflite."""
+    corpus_directory, checkpoint = output_directory / "corpus", output_directory / "base.pt"
+    run_preparation(directories, corpus_directory, exclude_non_commercial)
+    if resume_from:
+        run_training(
+            corpus_directory,
+            checkpoint,
+            minutes,
+            resume_from,
+            RESUME_LEARNING_RATE,
+            freeze_normalization=True,
+        )
+    else:
+        run_training(corpus_directory, checkpoint, minutes)
+    run_export(checkpoint, checkpoint.with_suffix(".tflite"))
 
 
 @app.command("evaluate")
