@@ -2,7 +2,7 @@ import styled from 'styled-components/native';
 import { Text } from '../theme/primitives';
 import { getTint, type ColorName, type Theme } from '../theme/themes';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, RADII } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { DEFAULT_ICON_SIZE, Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const LARGE_BUTTON_HEIGHT = 52;
@@ -89,6 +89,11 @@ export function Button({
 export const FillButton = styled(Button)`
   flex: 1;
   padding: 0;
+`;
+
+/** Ends a row with its icon, not its wider touch area, aligned to the row's edge. */
+export const TrailingIconButton = styled(Button)`
+  margin-right: ${(DEFAULT_ICON_SIZE - MIN_TOUCH_SIZE) / 2}px;
 `;
 
 const Frame = styled(Touchable)<{

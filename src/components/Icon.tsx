@@ -7,6 +7,8 @@ import type { ColorName } from '../theme/themes';
 
 export type IconName = MaterialDesignIconsIconName;
 
+export const DEFAULT_ICON_SIZE = 22;
+
 interface IconProps {
   name: IconName;
   size?: number;
@@ -14,7 +16,11 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains it carries the accessibility label. */
-export function Icon({ name, size = 22, color = 'textPrimary' }: IconProps) {
+export function Icon({
+  name,
+  size = DEFAULT_ICON_SIZE,
+  color = 'textPrimary',
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons

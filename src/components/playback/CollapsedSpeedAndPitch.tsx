@@ -5,7 +5,7 @@ import { usePlaybackStore } from '../../state/StoresContext';
 import { useOpenProject } from '../../state/useOpenProject';
 import { Fill, NumericText, Row, SectionLabel } from '../../theme/primitives';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
-import { Button } from '../Button';
+import { TrailingIconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { TrainerStatus } from './TrainerStatus';
@@ -22,17 +22,17 @@ export function CollapsedSpeedAndPitch() {
 
   if (repeatCount !== null) {
     return (
-      <TrainerRow>
+      <Row>
         <Fill>
           <TrainerStatus repeatCount={repeatCount} />
         </Fill>
-        <Button
+        <TrailingIconButton
           variant="link"
           icon="tune-variant"
           aria-label="Speed and pitch"
           onPress={openSheet}
         />
-      </TrainerRow>
+      </Row>
     );
   }
   return (
@@ -53,11 +53,6 @@ export function CollapsedSpeedAndPitch() {
     </SummaryFrame>
   );
 }
-
-/** The margin aligns the last icon with the one in `SummaryFrame`. */
-const TrainerRow = styled(Row)`
-  margin-right: -11px;
-`;
 
 const SummaryFrame = styled(Touchable)`
   flex-direction: row;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import styled from 'styled-components/native';
-import { Button } from '../../components/Button';
+import { TrailingIconButton } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { DividedList } from '../../components/DividedList';
 import { Icon } from '../../components/Icon';
@@ -41,7 +40,7 @@ function ModelRow({ model }: { model: DetailModel }) {
         trailing={
           <Row>
             <Caption>{formatSize(model.sizeBytes)}</Caption>
-            <DeleteButton
+            <TrailingIconButton
               variant="plain"
               icon="trash-can-outline"
               iconColor="danger"
@@ -63,8 +62,3 @@ function ModelRow({ model }: { model: DetailModel }) {
     </>
   );
 }
-
-/** The margin aligns its icon with the end of the row. */
-const DeleteButton = styled(Button)`
-  margin-right: -11px;
-`;
