@@ -147,6 +147,20 @@ describe('Remove vocals', () => {
   });
 });
 
+test('Restore vocals unmutes both children of vocals that were split while removed', () => {
+  const tracks = applyTrackChanges(SPLIT_TRACKS, {
+    vocals: { muted: true, showDetail: true },
+    lead_vocal: { muted: true },
+    back_vocal: { muted: true },
+  });
+
+  expect(
+    listAudibleKinds(
+      applyTrackChanges(tracks, getRestoreVocalsChanges(tracks)),
+    ),
+  ).toEqual(['lead_vocal', 'back_vocal', ...INSTRUMENT_KINDS]);
+});
+
 test('Reset mix resets every track, and leaves the same tracks visible', () => {
   fc.assert(
     fc.property(anyMix, tracks => {

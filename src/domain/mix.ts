@@ -1,6 +1,7 @@
 import { clamp, round } from 'es-toolkit';
 import {
   DEFAULT_TRACK_MIX,
+  getBaseKind,
   getBaseTracks,
   getChildTracks,
   type ChangesByTrackId,
@@ -66,11 +67,14 @@ export function getRemoveVocalsChanges(
   );
 }
 
+/** Includes the back vocal, which inherits the mute if removed vocals are split. */
 export function getRestoreVocalsChanges(
   tracks: readonly Track[],
 ): ChangesByTrackId {
   return Object.fromEntries(
-    tracks.filter(containsLeadVocal).map(({ id }) => [id, { muted: false }]),
+    tracks
+      .filter(track => getBaseKind(track, tracks) === 'vocals')
+      .map(({ id }) => [id, { muted: false }]),
   );
 }
 
