@@ -8,6 +8,7 @@ import {
   getRestoreVocalsChanges,
   getVisibleTracks,
   isDefaultMix,
+  mergeChildMixes,
 } from './mix';
 import {
   applyTrackChanges,
@@ -159,6 +160,23 @@ test('Restore vocals unmutes both children of vocals that were split while remov
       applyTrackChanges(tracks, getRestoreVocalsChanges(tracks)),
     ),
   ).toEqual(['lead_vocal', 'back_vocal', ...INSTRUMENT_KINDS]);
+});
+
+test.each([
+  [{ vocals: { showDetail: true, solo: true } }, { solo: false }],
+  [{ vocals: { showDetail: true, muted: true } }, { muted: false }],
+  [{ back_vocal: { solo: true } }, { solo: true }],
+  [{ back_vocal: { muted: true } }, { muted: false }],
+  [{ lead_vocal: { muted: true } }, { muted: true }],
+  [{ back_vocal: { volume: 0.5 } }, { volume: 0.75 }],
+  [{ vocals: { showDetail: false, solo: true } }, { solo: true }],
+])('split vocals with %j merge to %j', (changesById, expectedMix) => {
+  const tracks = applyTrackChanges(SPLIT_TRACKS, {
+    vocals: { showDetail: true },
+    ...changesById,
+  });
+
+  expect(mergeChildMixes(tracks[0], tracks)).toMatchObject(expectedMix);
 });
 
 test('Reset mix resets every track, and leaves the same tracks visible', () => {

@@ -1,4 +1,4 @@
-import { clamp, round } from 'es-toolkit';
+import { clamp, meanBy, round } from 'es-toolkit';
 import {
   DEFAULT_TRACK_MIX,
   getBaseKind,
@@ -76,6 +76,26 @@ export function getRestoreVocalsChanges(
       .filter(track => getBaseKind(track, tracks) === 'vocals')
       .map(({ id }) => [id, { muted: false }]),
   );
+}
+
+/**
+ * Returns `parent` with the mute, solo and volume that are closest to those of its
+ * visible children. Removed vocals stay removed, although their back vocal is audible.
+ */
+export function mergeChildMixes(
+  parent: Track,
+  tracks: readonly Track[],
+): Track {
+  const groupTracks = [parent, ...getChildTracks(parent, tracks)];
+  const visibleTracks = getVisibleTracks(groupTracks);
+  return {
+    ...parent,
+    muted:
+      visibleTracks.every(({ muted }) => muted) ||
+      areVocalsRemoved(groupTracks),
+    solo: visibleTracks.some(({ solo }) => solo),
+    volume: clampVolume(meanBy(visibleTracks, ({ volume }) => volume)),
+  };
 }
 
 export function isDefaultMix(tracks: readonly Track[]): boolean {

@@ -21,6 +21,7 @@ beforeEach(async () => {
   services = await createTestServices();
   const { project, tracks } = await seedSeparatedProject(services, {
     durationMs: 500,
+    analyzedAt: 1,
   });
   guitar = tracks.find(({ kind }) => kind === 'guitar');
   stores = await loadStores(services);
@@ -112,6 +113,24 @@ test('a failed second split keeps the children', async () => {
   expect(getChildren()).toEqual(children);
   expect(stores.project.getState().getProject().state).toBe('separated');
 });
+
+test.each([
+  [{ solo: true }, { solo: false }],
+  [{ muted: false }, { muted: true }],
+])(
+  'after separating again, a guitar split with %j has its children’s %j',
+  async (parentMix, childMix) => {
+    editTrack(guitar, parentMix);
+    await splitGuitar();
+    getChildren().forEach(child => editTrack(child, childMix));
+
+    await stores.jobs.getState().separateProject(guitar.projectId);
+
+    expect(
+      stores.project.getState().tracks.find(({ kind }) => kind === 'guitar'),
+    ).toMatchObject(childMix);
+  },
+);
 
 test('a split needs a downloaded model', async () => {
   await stores.models.getState().deleteModel(getModel().id);

@@ -1,4 +1,9 @@
-import { BASE_TRACK_KINDS, type Track } from '../../domain/tracks';
+import { mergeChildMixes } from '../../domain/mix';
+import {
+  BASE_TRACK_KINDS,
+  getBaseTracks,
+  type Track,
+} from '../../domain/tracks';
 import type { JobContext } from '../job';
 import { prepareMixture } from '../import/prepareMixture';
 import {
@@ -27,10 +32,13 @@ export async function separateTracks(
       modelPath: null,
       minFreeBytes: MIN_FREE_BYTES_PER_SOURCE_BYTE * sourceSizeBytes,
       async commitTracks(newTracks, currentTracks) {
+        const replacedTracks = getBaseTracks(currentTracks).map(parent =>
+          mergeChildMixes(parent, currentTracks),
+        );
         const tracks = newTracks.map(track =>
           inheritMix(
             track,
-            currentTracks.find(({ kind }) => kind === track.kind),
+            replacedTracks.find(({ kind }) => kind === track.kind),
           ),
         );
         await repository.saveSeparation(projectId, tracks);
