@@ -34,6 +34,8 @@ export interface RunnerControl {
   onProgress(progress: number, trackLevels?: TrackLevels): void;
   /** Resolves once every earlier job in the same queue has ended. */
   waitForQueue(): Promise<void>;
+  /** Resolves once the project's current export, if any, has ended. */
+  waitForExport(): Promise<unknown>;
 }
 
 const FAILURE_MESSAGES: Record<JobKind, string> = {
@@ -64,7 +66,7 @@ export function createJobRunner(
     Promise.all(jobs.map(({ id }) => completions.get(id)));
 
   function createControl(
-    jobId: string,
+    { id: jobId, projectId }: Job,
     signal: AbortSignal,
     earlierJobs: readonly Job[],
   ): RunnerControl {
@@ -88,6 +90,12 @@ export function createJobRunner(
         startedAt = Date.now();
         updateJob(jobId, { status: 'running' });
       },
+      waitForExport: () =>
+        waitForJobs(
+          getJobs().filter(
+            job => job.projectId === projectId && job.kind === 'export',
+          ),
+        ),
     };
   }
 
@@ -119,7 +127,7 @@ export function createJobRunner(
     );
 
     try {
-      const control = createControl(job.id, controller.signal, earlierJobs);
+      const control = createControl(job, controller.signal, earlierJobs);
       setJobs([...getJobs().filter(other => other !== duplicate), job]);
       await work(control);
       removeJob(job.id);

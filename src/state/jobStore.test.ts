@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import {
   createJobControl,
@@ -7,12 +8,23 @@ import {
   listFiles,
   readWavChannel,
   registerCleanup,
+  seedDetailSplit,
   seedSeparatedProject,
+  waitUntil,
   writePickedFile,
 } from '../../dev/testing';
-import { listStoredFiles, pauseWrites } from '../../dev/testing/jobs';
+import {
+  listReferencedFiles,
+  listStoredFiles,
+  pauseCalls,
+  pauseWrites,
+} from '../../dev/testing/jobs';
 import { UserError } from '../domain/errors';
-import { getMixtureUri, resolveUri } from '../jobs/storage/projectFiles';
+import {
+  EXPORTS_URI,
+  getMixtureUri,
+  resolveUri,
+} from '../jobs/storage/projectFiles';
 import { findModel } from './modelStore';
 import { loadStores } from './stores';
 
@@ -120,6 +132,45 @@ describe('exportProject', () => {
     getJobState().analyzeProject(projectId);
 
     expect(await exportMix()).toBe(true);
+  });
+});
+
+describe.each([
+  ['a separation', separateProject],
+  ['a detail split', () => getJobState().splitTrack(tracks[0])],
+])('when %s replaces tracks during an export', (_name, startJob) => {
+  let hasExported;
+
+  beforeEach(async () => {
+    const [leadVocal] = await seedDetailSplit(services, tracks[0]);
+    await stores.project.getState().openProject(projectId);
+    await stores.models.getState().downloadModel('vocals');
+    const { waitForPause, resumeCalls } = pauseCalls(
+      services.fileSystem,
+      'makeDirectory',
+      path => path.includes(EXPORTS_URI),
+    );
+    const exportResult = exportMix();
+    await waitForPause();
+
+    const job = startJob();
+    await waitUntil(() =>
+      stores.project.getState().tracks.every(({ id }) => id !== leadVocal.id),
+    );
+    // A job that does not wait for the export ends within this time.
+    await Promise.race([job, delay(500)]);
+    resumeCalls();
+    [hasExported] = await Promise.all([exportResult, job]);
+  });
+
+  test('the export succeeds', () => {
+    expect(hasExported).toBe(true);
+  });
+
+  test('the replaced files are deleted afterwards', async () => {
+    expect(await listStoredFiles(stores.context)).toEqual(
+      await listReferencedFiles(stores.context),
+    );
   });
 });
 

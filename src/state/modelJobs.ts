@@ -44,7 +44,7 @@ export function createModelJobs(
         async () => {
           await control.waitForQueue();
           await separateTracks(context, projectId, {
-            signal: control.signal,
+            ...control,
             onProgress(progress, trackLevels) {
               control.onProgress(progress, trackLevels);
               applyProjectChanges(projectId, { progress });

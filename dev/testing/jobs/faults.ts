@@ -1,3 +1,4 @@
+import type { FileSystem } from '../../../src/services/fileSystem';
 import type { TestServices } from '../testServices';
 
 /** `failure` rejects one write, `fullDisk` all of them until a file is removed, and `kill` ends the app. */
@@ -82,18 +83,31 @@ function truncateBytes(parameter: unknown): unknown {
     : parameter;
 }
 
-/** Holds every append, and so every job that writes audio, until `resumeWrites` is called. */
-export function pauseWrites({ fileSystem }: TestServices) {
-  const { appendBytes } = fileSystem;
-  let resumeWrites!: () => void;
+/** Holds the calls of a file method whose path satisfies `isMatch`, until `resumeCalls` is called. */
+export function pauseCalls(
+  fileSystem: FileSystem,
+  methodName: keyof FileSystem,
+  isMatch: (path: string) => boolean = () => true,
+) {
+  const method = fileSystem[methodName] as Method;
+  let resumeCalls!: () => void;
   let resolvePause: () => void;
-  const resumption = new Promise<void>(resolve => (resumeWrites = resolve));
+  const resumption = new Promise<void>(resolve => (resumeCalls = resolve));
   const pause = new Promise<void>(resolve => (resolvePause = resolve));
 
-  fileSystem.appendBytes = async (path, bytes) => {
-    resolvePause();
-    await resumption;
-    return appendBytes(path, bytes);
+  const pausedMethod: Method = async (...parameters) => {
+    if (isMatch(String(parameters[0]))) {
+      resolvePause();
+      await resumption;
+    }
+    return method(...parameters);
   };
-  return { waitForPause: () => pause, resumeWrites };
+  Reflect.set(fileSystem, methodName, pausedMethod);
+  return { waitForPause: () => pause, resumeCalls };
+}
+
+/** Holds every append, and so every job that writes audio, until `resumeWrites` is called. */
+export function pauseWrites({ fileSystem }: TestServices) {
+  const { waitForPause, resumeCalls } = pauseCalls(fileSystem, 'appendBytes');
+  return { waitForPause, resumeWrites: resumeCalls };
 }

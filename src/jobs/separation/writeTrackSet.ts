@@ -16,6 +16,8 @@ export interface TrackSetControl extends SeparationControl {
   beforeCommit?(): Promise<void>;
   /** Moves playback to the new tracks, before the files that they replace are deleted. */
   afterCommit?(): Promise<void>;
+  /** Delays that deletion while an export may read the files. */
+  waitForExport?(): Promise<unknown>;
 }
 
 interface TrackSetRequest extends Omit<SeparationRequest, 'outputDirectory'> {
@@ -58,6 +60,7 @@ export async function writeTrackSet(
       return commitTracks(newTracks, currentTracks);
     });
     await control.afterCommit?.();
+    await control.waitForExport?.();
     return tracks;
   } finally {
     await discardUnusedTrackSets(context, projectId);
