@@ -1,5 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { createTestServices, seedSeparatedProject } from '../../../dev/testing';
+import { pauseCalls } from '../../../dev/testing/jobs';
 import { openProject, pressButton } from '../../../dev/testing/screenActions';
 
 const OFFLINE_MESSAGE =
@@ -11,6 +12,13 @@ async function openGuitarSheet(hostMode = 'online') {
   await seedSeparatedProject(services);
   await openProject(services);
   await pressButton('Detail split of Guitar');
+  return services;
+}
+
+async function openSheetWithModel() {
+  const services = await openGuitarSheet();
+  await pressButton('Download');
+  await screen.findByText('Downloaded');
   return services;
 }
 
@@ -71,12 +79,54 @@ test('a stalled download can be cancelled', async () => {
 });
 
 test('a split that lacks storage says so', async () => {
-  const { device } = await openGuitarSheet();
-  await pressButton('Download');
-  await screen.findByText('Downloaded');
+  const { device } = await openSheetWithModel();
   device.freeBytes = 0;
 
   await pressButton('Split');
 
   expect(await screen.findByText('Not enough storage')).toBeVisible();
+});
+
+test('closing the sheet dismisses a failed split', async () => {
+  const { device } = await openSheetWithModel();
+  device.freeBytes = 0;
+  await pressButton('Split');
+  await screen.findByText('Not enough storage');
+
+  await pressButton('Close');
+
+  expect(
+    await screen.findByRole('button', { name: 'Detail split of Guitar' }),
+  ).toBeVisible();
+});
+
+test('a split that fails after the sheet closed gives its reason on reopening', async () => {
+  const services = await openSheetWithModel();
+  const { waitForPause, resumeCalls } = pauseCalls(
+    services.fileSystem,
+    'computeSha256',
+  );
+  await pressButton('Split');
+  await waitForPause();
+  await pressButton('Close');
+  services.device.freeBytes = 0;
+  resumeCalls();
+
+  await pressButton('Detail split of Guitar, Failed');
+
+  expect(await screen.findByText('Not enough storage')).toBeVisible();
+});
+
+test('downloading a damaged model again dismisses the failed split', async () => {
+  const { fileSystem } = await openSheetWithModel();
+  jest.spyOn(fileSystem, 'computeSha256').mockResolvedValueOnce('0');
+  await pressButton('Split');
+  await screen.findByText('The model is damaged');
+
+  await pressButton('Download');
+
+  await screen.findByText('Downloaded');
+  await waitFor(() =>
+    expect(screen.queryByText('The model is damaged')).toBeNull(),
+  );
 });

@@ -25,6 +25,7 @@ import {
 import { Row, Text } from '../../theme/primitives';
 import { FailureNotice } from './FailureNotice';
 import { ModelCard } from './ModelCard';
+import { useFailureDismissal } from './useFailureDismissal';
 
 export function DetailSplitSheet({ route }: ScreenProps<'DetailSplit'>) {
   const closeScreen = useCloseScreen();
@@ -61,6 +62,7 @@ function SplitOptions({ track, kind, onSplit }: SplitOptionsProps) {
     findJob(state, track.projectId, 'detailSplit', track.id),
   );
   const splitTrack = useJobStore(state => state.splitTrack);
+  useFailureDismissal(track, isModelReady);
 
   async function startSplit() {
     if (await splitTrack(track)) {
