@@ -79,6 +79,17 @@ test('offline, the message appears and the model stays absent', async () => {
   expect(getModel().status).toBe('absent');
 });
 
+test('a fetched manifest clears the offline message', async () => {
+  await store.getState().refreshManifest();
+  services.modelHost.mode = 'offline';
+  await downloadModel();
+  services.modelHost.mode = 'online';
+
+  await store.getState().refreshManifest();
+
+  expect(getDownload()).toBeUndefined();
+});
+
 test('offline with no cached manifest, the manifest has the error', async () => {
   services.modelHost.mode = 'offline';
 
@@ -110,6 +121,12 @@ describe.each([
     expect(getModel().status).toBe('failed');
     expect(getDownload().error.detail).toContain(cause);
     expect(await listAllFiles()).toEqual([]);
+  });
+
+  test('a fetched manifest keeps the error', async () => {
+    await store.getState().refreshManifest();
+
+    expect(getDownload().error.detail).toContain(cause);
   });
 
   test('a retry can succeed', async () => {

@@ -2,6 +2,7 @@ import { omit } from 'es-toolkit';
 import { createStore } from 'zustand';
 import type { DetailModel } from '../domain/detailModel';
 import { CancellationError, toUserError, UserError } from '../domain/errors';
+import { OfflineError } from '../domain/offlineError';
 import type { SplittableKind } from '../domain/tracks';
 import type { JobContext } from '../jobs/job';
 import { deleteModelFile, refreshManifest } from '../jobs/models/detailModels';
@@ -68,6 +69,19 @@ export async function loadModelStore(context: JobContext) {
       setDownload(modelId, error && { progress: 0, error });
     }
 
+    function setManifestReady() {
+      set({
+        manifestStatus: 'ready',
+        manifestError: null,
+        models: getModels(),
+        downloads: Object.fromEntries(
+          Object.entries(get().downloads).filter(
+            ([, { error }]) => !(error instanceof OfflineError),
+          ),
+        ),
+      });
+    }
+
     function setManifestError(manifestError: UserError) {
       set({ manifestStatus: 'failed', manifestError });
     }
@@ -79,7 +93,7 @@ export async function loadModelStore(context: JobContext) {
           refreshManifest(context),
         );
         await readStoredModels();
-        set({ manifestStatus: 'ready', models: getModels() });
+        setManifestReady();
       } catch (error) {
         setManifestError(
           toUserError(
@@ -103,7 +117,7 @@ export async function loadModelStore(context: JobContext) {
           signal: controller.signal,
           onProgress: throttleProgress(onProgress),
         });
-        set({ manifestStatus: 'ready', manifestError: null });
+        setManifestReady();
         await endDownload(modelId, null);
       } catch (error) {
         await endDownload(
