@@ -14,6 +14,7 @@ const CATEGORIES = [
   { label: 'Tracks', field: 'trackBytes', color: 'accent' },
   { label: 'Originals', field: 'originalBytes', color: 'vocals' },
   { label: 'Models', field: 'modelBytes', color: 'warning' },
+  { label: 'Exports', field: 'exportBytes', color: 'textSecondary' },
 ] as const;
 
 export function StorageCard() {
@@ -58,7 +59,7 @@ export function StorageCard() {
             ),
         )}
       </UsageBar>
-      <Legend $gap={16}>
+      <Legend>
         {CATEGORIES.map(({ label, color }) => (
           <Row key={label} $gap={4}>
             <LegendDot $color={color} />
@@ -86,6 +87,7 @@ const UsageSegment = styled.View<{ $color: ColorName }>`
 
 const Legend = styled(Row)`
   flex-wrap: wrap;
+  gap: 4px 16px;
 `;
 
 const LegendDot = styled(UsageSegment)`
