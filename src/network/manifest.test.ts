@@ -26,6 +26,12 @@ test('omits a model for a track that this release cannot split', () => {
   expect(parseEntry({ targets: ['drums'] })).toEqual([]);
 });
 
+test('an omitted model is not validated', () => {
+  const drumsEntry = { ...ENTRY, targets: ['drums'], sizeBytes: 300e6 };
+
+  expect(parseManifest([drumsEntry, ENTRY], HOST_URL)).toEqual([ENTRY]);
+});
+
 test.each([
   { id: '../../projects' },
   { sha256: 'ab12' },

@@ -10,30 +10,35 @@ const ORIGIN_PATTERN = /^https?:\/\/[^/]+/;
 const DEVELOPMENT_HOST_PATTERN =
   /^http:\/\/(localhost|\[::1\]|[\w-]+\.local|(127\.\d+|10\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+)(:\d+)?(\/|$)/;
 
+/** A later release of the app may add targets, with other limits on their entries. */
 const manifestSchema = z.array(
-  z.object({
-    id: z.string().regex(/^[a-z\d][\w.-]{0,63}$/i),
-    // A later release of the app may add targets.
+  z.looseObject({
     targets: z
       .array(z.string())
       .transform(targets =>
         SPLITTABLE_KINDS.filter(kind => targets.includes(kind)),
       ),
-    version: z.string().min(1).max(32),
-    sizeBytes: z.number().int().positive().max(MAX_MODEL_SIZE_BYTES),
-    sha256: z
-      .string()
-      .regex(/^[\da-f]{64}$/i)
-      .toLowerCase(),
-    url: z.string().min(1),
   }),
 );
 
-/** Validates a manifest, makes its URLs absolute and omits models that split no known track. */
+const entrySchema = z.object({
+  id: z.string().regex(/^[a-z\d][\w.-]{0,63}$/i),
+  targets: z.array(z.enum(SPLITTABLE_KINDS)),
+  version: z.string().min(1).max(32),
+  sizeBytes: z.number().int().positive().max(MAX_MODEL_SIZE_BYTES),
+  sha256: z
+    .string()
+    .regex(/^[\da-f]{64}$/i)
+    .toLowerCase(),
+  url: z.string().min(1),
+});
+
+/** Omits the models that split no known track, validates the rest and makes their URLs absolute. */
 export function parseManifest(json: unknown, hostUrl: string): ManifestEntry[] {
   return manifestSchema
     .parse(json)
     .filter(({ targets }) => targets.length > 0)
+    .map(entry => entrySchema.parse(entry))
     .map(entry => ({ ...entry, url: resolveUrl(entry.url, hostUrl) }));
 }
 
