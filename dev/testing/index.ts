@@ -9,4 +9,5 @@ export { FAKE_MODEL_SIZE_BYTES } from './fakeModelRuntime';
 export * from './inspection';
 export * from './seedProjects';
 export * from './signals';
+export { publishModelUpdate } from './testModelHost';
 export * from './testServices';

@@ -1,8 +1,8 @@
 import express from 'express';
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
+import { appendFile, writeFile } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
-import { SPLITTABLE_KINDS } from '../../src/domain/tracks';
+import { SPLITTABLE_KINDS, type SplittableKind } from '../../src/domain/tracks';
 import { getDetailModelPath } from '../modelHost/manifest';
 import { createModelHostRouter } from '../modelHost/router';
 import { createTestDirectory, registerCleanup } from './cleanup';
@@ -28,6 +28,14 @@ export async function createFakeModelDirectory(): Promise<string> {
     ),
   );
   return directory;
+}
+
+/** Changes the hash of the host's fake model for `kind`. The model stays loadable. */
+export function publishModelUpdate(
+  { modelDirectory }: TestModelHost,
+  kind: SplittableKind,
+): Promise<void> {
+  return appendFile(getDetailModelPath(modelDirectory, kind), ' ');
 }
 
 /** Serves the models in `modelDirectory` on a loopback port until the test ends. */

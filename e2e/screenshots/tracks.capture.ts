@@ -1,5 +1,10 @@
-import { separateProject } from '../support/preview';
-import { removeStubs, startApp, stubService } from '../support/serviceStubs';
+import { getButton, separateProject } from '../support/preview';
+import {
+  removeStubs,
+  restartWithRows,
+  startApp,
+  stubService,
+} from '../support/serviceStubs';
 import { LONG_TITLE, test } from './fixtures';
 
 const MODEL_FILE_URL = '**/model-host/*.tflite';
@@ -40,6 +45,20 @@ test('detail split and export', async ({ page, app }) => {
 
   await app.pressButtons(/split of Guitar$/);
   await app.captureState('detail-already-split', 'Already split');
+
+  await restartWithRows(page, "UPDATE detailModels SET sha256 = 'outdated'");
+  await app.pressButtons(/^Everything I/, /split of Guitar$/);
+  await app.captureState('detail-update', /^Update \(/);
+
+  await page.route(MODEL_FILE_URL, route => route.abort(), { times: 1 });
+  await app.pressButtons(/^Update/);
+  await app.captureState('detail-update-offline', 'Connect to update');
+
+  await stubService(page, 'modelSource.download', 'pending');
+  await app.pressButtons(/^Update/);
+  await app.captureState('detail-updating', 'Updating');
+  await removeStubs(page);
+  await getButton(page, 'Cancel download').waitFor({ state: 'hidden' });
 
   await app.pressButtons('Close', 'Export');
   await app.captureState('export-mix', 'Export mix');

@@ -7,6 +7,7 @@ import {
   createTestContext,
   createTestServices,
   listFiles,
+  publishModelUpdate,
   seedDetailSplit,
   seedImportedProject,
   seedSeparatedProject,
@@ -23,6 +24,7 @@ import { convertMsToFrames } from '../audio/pcm';
 import { openWavReader } from '../audio/wav';
 import { resolveUri } from '../jobs/storage/projectFiles';
 import { RANGE_SIZE_BYTES } from '../network/httpModelSource';
+import { findUpdate } from './modelStore';
 import { loadStores } from './stores';
 
 const SEED_FIELDS = { title: 'Seeded', durationMs: 300, speed: 0.75 };
@@ -37,6 +39,12 @@ const LOOP = {
 const CORRECTION = { ...RANGE, ...parseChord('A:min7'), id: 'correction' };
 
 const seedSeparated = services => seedSeparatedProject(services, SEED_FIELDS);
+// Each range is one write, and each write takes one run.
+const seedSmallModel = ({ modelHost }) =>
+  truncate(
+    getDetailModelPath(modelHost.modelDirectory, 'guitar'),
+    2.5 * RANGE_SIZE_BYTES,
+  );
 const getProjectId = ({ library }) => library.getState().projects[0].id;
 const prepareSeparation = stores => () =>
   stores.jobs.getState().separateProject(getProjectId(stores));
@@ -75,12 +83,7 @@ const OPERATIONS = {
     },
   },
   download: {
-    // Each range is one write, and each write takes one run.
-    seed: ({ modelHost }) =>
-      truncate(
-        getDetailModelPath(modelHost.modelDirectory, 'guitar'),
-        2.5 * RANGE_SIZE_BYTES,
-      ),
+    seed: seedSmallModel,
     prepare:
       ({ models }) =>
       async () => {
@@ -89,6 +92,22 @@ const OPERATIONS = {
           .getState()
           .models.some(({ status }) => status === 'ready');
       },
+  },
+  'a model update': {
+    async seed(services) {
+      await seedSmallModel(services);
+      await (await loadStores(services)).models
+        .getState()
+        .downloadModel('guitar');
+      await publishModelUpdate(services.modelHost, 'guitar');
+    },
+    async prepare({ models }) {
+      await models.getState().refreshManifest();
+      return async () => {
+        await models.getState().updateModel('guitar');
+        return findUpdate(models.getState(), 'guitar') === undefined;
+      };
+    },
   },
   export: {
     seed: seedSeparated,

@@ -1,11 +1,17 @@
 import {
   createTestServices,
+  publishModelUpdate,
   readWavChannel,
   seedSeparatedProject,
   sumSignals,
+  waitUntil,
 } from '../../dev/testing';
 import { measureErrorDb } from '../../dev/testing/audio';
-import { listReferencedFiles, listStoredFiles } from '../../dev/testing/jobs';
+import {
+  listReferencedFiles,
+  listStoredFiles,
+  pauseCalls,
+} from '../../dev/testing/jobs';
 import { getVisibleTracks } from '../domain/mix';
 import { getChildTracks } from '../domain/tracks';
 import { resolveUri } from '../jobs/storage/projectFiles';
@@ -131,6 +137,27 @@ test.each([
     ).toMatchObject(childMix);
   },
 );
+
+test('an update deletes the previous model only after the split that reads it', async () => {
+  const previousPath = getPath(getModel().localPath);
+  await publishModelUpdate(services.modelHost, 'guitar');
+  await stores.models.getState().refreshManifest();
+  const { waitForPause, resumeCalls } = pauseCalls(
+    services.fileSystem,
+    'readBytes',
+    path => path === previousPath,
+  );
+  const split = splitGuitar();
+  await waitForPause();
+
+  const update = stores.models.getState().updateModel('guitar');
+  await waitUntil(() => getPath(getModel().localPath) !== previousPath);
+  resumeCalls();
+
+  expect(await split).toBe(true);
+  await update;
+  expect(await services.fileSystem.exists(previousPath)).toBe(false);
+});
 
 test('a split needs a downloaded model', async () => {
   await stores.models.getState().deleteModel(getModel().id);

@@ -35,6 +35,9 @@ export function createModelJobs(
   const reloadResults = (projectId: string) =>
     project.getState().reloadResults(projectId).catch(noop);
 
+  const findSplitModel = ({ kind }: Track) =>
+    isSplittableKind(kind) ? findModel(models.getState(), kind) : undefined;
+
   return {
     runSeparation: (projectId: string, control: RunnerControl) =>
       runInSeparatingState(
@@ -57,24 +60,23 @@ export function createModelJobs(
 
     async runDetailSplit(parent: Track, control: RunnerControl): Promise<void> {
       await control.waitForQueue();
-      const model = isSplittableKind(parent.kind)
-        ? findModel(models.getState(), parent.kind)
-        : undefined;
       try {
-        await splitTrack(context, parent, model, {
-          ...control,
-          beforeCommit: flushEdits,
-          async afterCommit() {
-            await reloadResults(parent.projectId);
-            if (project.getState().projectId === parent.projectId) {
-              project.setState(({ tracks }) => ({
-                tracks: applyTrackChanges(tracks, {
-                  [parent.id]: { showDetail: true },
-                }),
-              }));
-            }
-          },
-        });
+        await models.getState().retainModelFiles(() =>
+          splitTrack(context, parent, findSplitModel(parent), {
+            ...control,
+            beforeCommit: flushEdits,
+            async afterCommit() {
+              await reloadResults(parent.projectId);
+              if (project.getState().projectId === parent.projectId) {
+                project.setState(({ tracks }) => ({
+                  tracks: applyTrackChanges(tracks, {
+                    [parent.id]: { showDetail: true },
+                  }),
+                }));
+              }
+            },
+          }),
+        );
       } catch (error) {
         // The split deletes a model whose file is damaged.
         await models.getState().reloadModels();

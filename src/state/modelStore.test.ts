@@ -2,12 +2,13 @@ import {
   createTestServices,
   FAKE_MODEL_SIZE_BYTES,
   listFiles,
+  publishModelUpdate,
   waitUntil,
 } from '../../dev/testing';
 import { OfflineError } from '../domain/offlineError';
 import { resolveUri } from '../jobs/storage/projectFiles';
 import { RANGE_SIZE_BYTES } from '../network/httpModelSource';
-import { findModel } from './modelStore';
+import { findModel, findUpdate } from './modelStore';
 import { loadStores } from './stores';
 
 let services;
@@ -24,6 +25,7 @@ async function restartApp() {
 }
 
 const getModel = () => findModel(store.getState(), 'guitar');
+const getUpdate = () => findUpdate(store.getState(), 'guitar');
 const getDownload = () => store.getState().downloads[getModel().id];
 const downloadModel = () => store.getState().downloadModel('guitar');
 const countRangeRequests = () =>
@@ -176,6 +178,93 @@ test.each([
     expect(getModel()).toEqual(downloadedModel);
   },
 );
+
+test('a model with the hosted weights has no update', async () => {
+  await downloadModel();
+
+  await store.getState().refreshManifest();
+
+  expect(getUpdate()).toBeUndefined();
+});
+
+describe('when the host has other weights', () => {
+  let previousModel;
+
+  const updateModel = () => store.getState().updateModel('guitar');
+
+  beforeEach(async () => {
+    await downloadModel();
+    previousModel = getModel();
+    services.modelHost.requests.length = 0;
+    await publishModelUpdate(services.modelHost, 'guitar');
+    await store.getState().refreshManifest();
+  });
+
+  async function startStalledUpdate() {
+    services.modelHost.mode = 'stalling';
+    const completion = updateModel();
+    await waitUntil(() => countRangeRequests() > 0);
+    return { completion };
+  }
+
+  async function expectPreviousModel() {
+    expect(getModel()).toEqual(previousModel);
+    expect(await listAllFiles()).toEqual([previousModel.localPath]);
+  }
+
+  test('the update is offered but not downloaded', () => {
+    expect(getUpdate().sizeBytes).toBe(FAKE_MODEL_SIZE_BYTES + 1);
+    expect(countRangeRequests()).toBe(0);
+  });
+
+  test('updating replaces the row and the file', async () => {
+    const { sha256 } = getUpdate();
+
+    await updateModel();
+
+    expect(getModel()).toMatchObject({ status: 'ready', sha256 });
+    expect(await listAllFiles()).toEqual([getModel().localPath]);
+  });
+
+  test('a double tap updates once', async () => {
+    await Promise.all([updateModel(), updateModel()]);
+
+    expect(countRangeRequests()).toBe(
+      Math.ceil(getModel().sizeBytes / RANGE_SIZE_BYTES),
+    );
+  });
+
+  test.each(['offline', 'failing', 'corrupting'])(
+    'an update from a host that is %s keeps the previous model',
+    async mode => {
+      services.modelHost.mode = mode;
+
+      await updateModel();
+
+      expect(getDownload().error).not.toBeNull();
+      await expectPreviousModel();
+    },
+  );
+
+  test('a cancelled update keeps the previous model', async () => {
+    const { completion } = await startStalledUpdate();
+
+    store.getState().cancelDownload(previousModel.id);
+    await completion;
+
+    await expectPreviousModel();
+  });
+
+  test('deleting the model cancels its update', async () => {
+    const { completion } = await startStalledUpdate();
+
+    await store.getState().deleteModel(previousModel.id);
+    await completion;
+
+    expect(getModel().status).toBe('absent');
+    expect(await listAllFiles()).toEqual([]);
+  });
+});
 
 test('deleting a model removes its file', async () => {
   await downloadModel();

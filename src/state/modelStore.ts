@@ -3,11 +3,14 @@ import { createStore } from 'zustand';
 import type { DetailModel } from '../domain/detailModel';
 import { CancellationError, toUserError, UserError } from '../domain/errors';
 import { OfflineError } from '../domain/offlineError';
+import { createSerialQueue } from '../domain/serialQueue';
 import type { SplittableKind } from '../domain/tracks';
 import type { JobContext } from '../jobs/job';
 import { deleteModelFile, refreshManifest } from '../jobs/models/detailModels';
 import { downloadModel } from '../jobs/models/downloadModel';
 import { detectFullDisk } from '../jobs/storage/freeSpace';
+import { resolveUri } from '../jobs/storage/projectFiles';
+import { discardPath } from '../jobs/storage/storedFiles';
 import { throttleProgress } from './throttleProgress';
 
 export interface Download {
@@ -16,18 +19,25 @@ export interface Download {
   error: UserError | null;
 }
 
-/** The detail models. Only `deleteModel` rejects. */
+/** The detail models. Only `deleteModel` and `retainModelFiles` reject. */
 export interface ModelState {
   /** The cached manifest and the downloaded models, available offline. */
   models: DetailModel[];
+  /** The models of the latest manifest that this run of the app has fetched. */
+  hostedModels: DetailModel[];
   manifestStatus: 'idle' | 'checking' | 'ready' | 'failed';
   manifestError: UserError | null;
-  /** By model ID. A finished or cancelled download has no entry. */
+  /** By model ID, including updates. A finished or cancelled download has no entry. */
   downloads: Record<string, Download>;
   refreshManifest(): Promise<void>;
   /** Fetches the manifest first if it lists no model for `kind`. Ignores a double tap. */
   downloadModel(kind: SplittableKind): Promise<void>;
+  /** Replaces a downloaded model, which stays `ready` meanwhile. Ignores a double tap. */
+  updateModel(kind: SplittableKind): Promise<void>;
+  dismissUpdateError(kind: SplittableKind): void;
   cancelDownload(modelId: string): void;
+  /** No update deletes the file that it replaced until `operation` has settled. */
+  retainModelFiles<T>(operation: () => Promise<T>): Promise<T>;
   /** The tracks that the model made stay. Rejects with UserError. */
   deleteModel(modelId: string): Promise<void>;
   /** Loads the rows that a job has changed. */
@@ -38,6 +48,7 @@ export interface ModelState {
 export async function loadModelStore(context: JobContext) {
   const { services, repository } = context;
   const controllers = new Map<string, AbortController>();
+  const fileQueue = createSerialQueue();
   let manifestRequest = Promise.resolve();
   let storedModels = await repository.listDetailModels();
 
@@ -47,9 +58,16 @@ export async function loadModelStore(context: JobContext) {
       .catch(() => storedModels);
   }
 
+  const discardReplacedFile = (uri: string) =>
+    fileQueue.runExclusively(() =>
+      discardPath(services.fileSystem, resolveUri(services.fileSystem, uri)),
+    );
+
   const getModels = (): DetailModel[] =>
     storedModels.map(model =>
-      controllers.has(model.id) ? { ...model, status: 'downloading' } : model,
+      controllers.has(model.id) && model.status !== 'ready'
+        ? { ...model, status: 'downloading' }
+        : model,
     );
 
   return createStore<ModelState>((set, get) => {
@@ -69,8 +87,9 @@ export async function loadModelStore(context: JobContext) {
       setDownload(modelId, error && { progress: 0, error });
     }
 
-    function setManifestReady() {
+    function setManifestReady(hostedModels: DetailModel[]) {
       set({
+        hostedModels,
         manifestStatus: 'ready',
         manifestError: null,
         models: getModels(),
@@ -89,11 +108,11 @@ export async function loadModelStore(context: JobContext) {
     async function fetchManifest() {
       set({ manifestStatus: 'checking', manifestError: null });
       try {
-        await detectFullDisk(services.fileSystem, () =>
+        const hostedModels = await detectFullDisk(services.fileSystem, () =>
           refreshManifest(context),
         );
         await readStoredModels();
-        setManifestReady();
+        setManifestReady(hostedModels);
       } catch (error) {
         setManifestError(
           toUserError(
@@ -105,7 +124,7 @@ export async function loadModelStore(context: JobContext) {
       }
     }
 
-    async function runDownload(modelId: string) {
+    async function runDownload({ id: modelId, localPath }: DetailModel) {
       const controller = new AbortController();
       const onProgress = (progress: number) =>
         setDownload(modelId, { progress, error: null });
@@ -113,12 +132,15 @@ export async function loadModelStore(context: JobContext) {
       onProgress(0);
 
       try {
-        await downloadModel(context, modelId, {
+        const hostedModels = await downloadModel(context, modelId, {
           signal: controller.signal,
           onProgress: throttleProgress(onProgress),
         });
-        setManifestReady();
+        setManifestReady(hostedModels);
         await endDownload(modelId, null);
+        if (localPath !== null) {
+          await discardReplacedFile(localPath);
+        }
       } catch (error) {
         await endDownload(
           modelId,
@@ -131,6 +153,7 @@ export async function loadModelStore(context: JobContext) {
 
     return {
       models: storedModels,
+      hostedModels: [],
       manifestStatus: 'idle',
       manifestError: null,
       downloads: {},
@@ -153,17 +176,34 @@ export async function loadModelStore(context: JobContext) {
               new UserError('This model isn’t available', 'Try again later.'),
           );
         } else if (model.status === 'absent' || model.status === 'failed') {
-          await runDownload(model.id);
+          await runDownload(model);
+        }
+      },
+
+      async updateModel(kind) {
+        const model = findModel(get(), kind);
+        if (model && findUpdate(get(), kind) && !controllers.has(model.id)) {
+          await runDownload(model);
+        }
+      },
+
+      dismissUpdateError(kind) {
+        const model = findModel(get(), kind);
+        if (model?.status === 'ready' && get().downloads[model.id]?.error) {
+          setDownload(model.id, null);
         }
       },
 
       cancelDownload: modelId => controllers.get(modelId)?.abort(),
+
+      retainModelFiles: fileQueue.runExclusively,
 
       async deleteModel(modelId) {
         const model = get().models.find(({ id }) => id === modelId);
         if (model?.status !== 'ready') {
           return;
         }
+        get().cancelDownload(modelId);
         try {
           await deleteModelFile(context, model);
         } catch (error) {
@@ -197,4 +237,17 @@ export function findModel(
     candidates.find(({ status }) => status === 'downloading') ??
     candidates[candidates.length - 1]
   );
+}
+
+/** Returns the hosted model that has the ID of the downloaded one for `kind`, but other weights. */
+export function findUpdate(
+  state: Pick<ModelState, 'models' | 'hostedModels'>,
+  kind: SplittableKind,
+): DetailModel | undefined {
+  const model = findModel(state, kind);
+  return model?.status === 'ready'
+    ? state.hostedModels.find(
+        ({ id, sha256 }) => id === model.id && sha256 !== model.sha256,
+      )
+    : undefined;
 }

@@ -6,22 +6,22 @@ import type { JobContext } from '../job';
 import { resolveUri } from '../storage/projectFiles';
 import { discardPath } from '../storage/storedFiles';
 
-/** Fetches the manifest and caches it as rows. A downloaded model keeps its own row. */
+/** Fetches the manifest, caches it as rows and returns its models. A downloaded model keeps its own row. */
 export async function refreshManifest(
   { services, repository }: JobContext,
   signal?: AbortSignal,
-): Promise<void> {
+): Promise<DetailModel[]> {
   const manifest = await services.modelSource.getManifest(signal);
   const failedIds = (await repository.listDetailModels())
     .filter(({ status }) => status === 'failed')
     .map(({ id }) => id);
-  await repository.replaceAvailableModels(
-    manifest.map(entry => ({
-      ...omit(entry, ['url']),
-      localPath: null,
-      status: failedIds.includes(entry.id) ? 'failed' : 'absent',
-    })),
-  );
+  const models = manifest.map<DetailModel>(entry => ({
+    ...omit(entry, ['url']),
+    localPath: null,
+    status: failedIds.includes(entry.id) ? 'failed' : 'absent',
+  }));
+  await repository.replaceAvailableModels(models);
+  return models;
 }
 
 export async function deleteModelFile(

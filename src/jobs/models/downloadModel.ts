@@ -17,30 +17,32 @@ import { discardPath } from '../storage/storedFiles';
  * Downloads and verifies a model, and marks it `ready`. Cancelling or being offline
  * leaves it `absent`, and any other failure marks it `failed`. The `downloading`
  * status is never stored, so a kill leaves no row to repair.
+ *
+ * A model that is already `ready` changes only on success, and the caller then discards
+ * its previous file. Returns the models of the manifest that was used.
  */
 export async function downloadModel(
   context: JobContext,
   modelId: string,
   control: JobControl,
-): Promise<void> {
+): Promise<DetailModel[]> {
   const { services, repository } = context;
   const findStoredModel = async () =>
     (await repository.listDetailModels()).find(({ id }) => id === modelId);
 
   try {
-    await detectFullDisk(services.fileSystem, async () => {
+    return await detectFullDisk(services.fileSystem, async () => {
       // The host may have replaced the file since the manifest was cached.
-      await refreshManifest(context, control.signal);
-      const model = await findStoredModel();
+      const hostedModels = await refreshManifest(context, control.signal);
+      const model = hostedModels.find(({ id }) => id === modelId);
       if (model === undefined) {
         throw new UserError(
           'Download failed',
           'This model is no longer available.',
         );
       }
-      if (model.status !== 'ready') {
-        await installModel(context, model, control);
-      }
+      await installModel(context, model, control);
+      return hostedModels;
     });
   } catch (error) {
     const model = await findStoredModel();

@@ -1,5 +1,14 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
-import { createTestServices, seedSeparatedProject } from '../../../dev/testing';
+import {
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+  within,
+} from '@testing-library/react-native';
+import {
+  createTestServices,
+  publishModelUpdate,
+  seedSeparatedProject,
+} from '../../../dev/testing';
 import { pauseCalls } from '../../../dev/testing/jobs';
 import { openProject, pressButton } from '../../../dev/testing/screenActions';
 
@@ -129,4 +138,57 @@ test('downloading a damaged model again dismisses the failed split', async () =>
   await waitFor(() =>
     expect(screen.queryByText('The model is damaged')).toBeNull(),
   );
+});
+
+describe('with a downloaded model that has an update', () => {
+  const UPDATE_LABEL = 'Update (5 MB)';
+  let services;
+
+  async function reopenSheet() {
+    await pressButton('Close');
+    await pressButton('Detail split of Guitar');
+  }
+
+  async function pressUpdate(hostMode) {
+    await screen.findByText(UPDATE_LABEL);
+    services.modelHost.mode = hostMode;
+    await pressButton(UPDATE_LABEL);
+  }
+
+  beforeEach(async () => {
+    services = await openSheetWithModel();
+    await publishModelUpdate(services.modelHost, 'guitar');
+    await reopenSheet();
+  });
+
+  test('Update leaves the model downloaded, with nothing to update', async () => {
+    await pressUpdate('online');
+
+    await waitForElementToBeRemoved(() =>
+      screen.queryByLabelText('Model download'),
+    );
+    expect(screen.getByText('Downloaded')).toBeVisible();
+    expect(screen.queryByText(UPDATE_LABEL)).toBeNull();
+  });
+
+  test('Split works while the update downloads', async () => {
+    await pressUpdate('stalling');
+    await screen.findByText('Updating');
+
+    await pressButton('Split');
+
+    expect(await screen.findByLabelText('Mute Lead Guitar')).toBeVisible();
+  });
+
+  test('offline, the sheet reopens without the error of a failed update', async () => {
+    await pressUpdate('offline');
+    await screen.findByText(/^Connect to update/);
+    const getManifest = jest.spyOn(services.modelSource, 'getManifest');
+
+    await reopenSheet();
+
+    await expect(getManifest.mock.results[0].value).rejects.toThrow();
+    await screen.findByText('Downloaded');
+    expect(screen.queryByText(/^Connect to/)).toBeNull();
+  });
 });

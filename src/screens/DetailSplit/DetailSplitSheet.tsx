@@ -62,9 +62,12 @@ function SplitOptions({ track, kind, onSplit }: SplitOptionsProps) {
     findJob(state, track.projectId, 'detailSplit', track.id),
   );
   const splitTrack = useJobStore(state => state.splitTrack);
+  const dismissUpdateError = useModelStore(state => state.dismissUpdateError);
   useFailureDismissal(track, isModelReady);
+  useEffect(() => () => dismissUpdateError(kind), [dismissUpdateError, kind]);
 
   async function startSplit() {
+    dismissUpdateError(kind);
     if (await splitTrack(track)) {
       onSplit();
     }
@@ -77,18 +80,23 @@ function SplitOptions({ track, kind, onSplit }: SplitOptionsProps) {
       footer={
         <>
           <ModelCard kind={kind} />
-          {isSplit && !job && (
-            <Notice
-              color="success"
-              message="Already split"
-              detail="Splitting again replaces these tracks."
-            />
-          )}
           {job && isJobActive(job) ? (
             <JobProgress title="Splitting" job={job} />
           ) : (
             <>
-              <FailureNotice kind={kind} splitError={job?.error} />
+              <FailureNotice
+                kind={kind}
+                splitError={job?.error}
+                fallback={
+                  isSplit && (
+                    <Notice
+                      color="success"
+                      message="Already split"
+                      detail="Splitting again replaces these tracks."
+                    />
+                  )
+                }
+              />
               <Button
                 variant="primary"
                 isLarge

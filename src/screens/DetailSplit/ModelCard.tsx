@@ -11,7 +11,7 @@ import {
 } from '../../domain/detailModel';
 import type { SplittableKind } from '../../domain/tracks';
 import { formatSize } from '../../format/numbers';
-import { findModel } from '../../state/modelStore';
+import { findModel, findUpdate } from '../../state/modelStore';
 import { useModelStore } from '../../state/StoresContext';
 import {
   Caption,
@@ -30,25 +30,31 @@ const STATUS_BADGES: Record<DetailModelStatus, BadgeProps> = {
   failed: { label: 'Failed', color: 'danger', icon: 'alert-circle-outline' },
 };
 
-/** The model that splits `kind`: its size, its status and the way to download it. */
+const UPDATING_BADGE: BadgeProps = { label: 'Updating', color: 'warning' };
+
+/** The model that splits `kind`: its size, its status and the way to download or update it. */
 export function ModelCard({ kind }: { kind: SplittableKind }) {
   const model = useModelStore(state => findModel(state, kind));
+  const update = useModelStore(state => findUpdate(state, kind));
+  const isDownloading = useModelStore(
+    state => model !== undefined && state.downloads[model.id]?.error === null,
+  );
   const manifestStatus = useModelStore(state => state.manifestStatus);
   const refreshManifest = useModelStore(state => state.refreshManifest);
   const downloadModel = useModelStore(state => state.downloadModel);
+  const updateModel = useModelStore(state => state.updateModel);
   const status = model?.status ?? 'absent';
+  const badge =
+    update && isDownloading ? UPDATING_BADGE : STATUS_BADGES[status];
   const isChecking =
     model === undefined &&
     (manifestStatus === 'idle' || manifestStatus === 'checking');
   const canDownload =
     !isChecking && (status === 'absent' || status === 'failed');
 
-  const isDownloaded = status === 'ready';
   useEffect(() => {
-    if (!isDownloaded) {
-      refreshManifest();
-    }
-  }, [isDownloaded, refreshManifest]);
+    refreshManifest();
+  }, [refreshManifest]);
 
   return (
     <Frame $gap={12}>
@@ -56,17 +62,24 @@ export function ModelCard({ kind }: { kind: SplittableKind }) {
         <Fill>
           <Text $weight="medium">{DETAIL_MODEL_NAMES[kind]} model</Text>
           {isChecking && <Caption>Checking its size</Caption>}
-          {model && status !== 'downloading' && (
+          {model && !isDownloading && (
             <Caption>{formatSize(model.sizeBytes)}</Caption>
           )}
         </Fill>
         {isChecking ? (
           <Spinner aria-label="Checking for the model" />
         ) : (
-          <Badge {...STATUS_BADGES[status]} />
+          <Badge {...badge} />
         )}
       </Row>
-      {model && status === 'downloading' && <DownloadProgress model={model} />}
+      {model && isDownloading && <DownloadProgress model={update ?? model} />}
+      {update && !isDownloading && (
+        <Button
+          icon="update"
+          label={`Update (${formatSize(update.sizeBytes)})`}
+          onPress={() => updateModel(kind)}
+        />
+      )}
       {canDownload && (
         <Button
           icon={status === 'failed' ? 'refresh' : 'tray-arrow-down'}
