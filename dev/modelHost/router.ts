@@ -7,8 +7,14 @@ import {
 
 /** Serves the models in `modelDirectory` as the static host does, with Range support. */
 export function createModelHostRouter(modelDirectory: string): Router {
-  return Router().get('/:fileName', ({ params }, response, next) =>
-    buildManifest(modelDirectory).then(manifest => {
+  let latestManifest: ReturnType<typeof buildManifest> | undefined;
+
+  return Router().get('/:fileName', ({ params }, response, next) => {
+    // Building it hashes every model, which is too slow to repeat for each range.
+    if (!latestManifest || params.fileName === MANIFEST_FILE_NAME) {
+      latestManifest = buildManifest(modelDirectory);
+    }
+    latestManifest.then(manifest => {
       const entry = manifest.find(({ url }) => url === params.fileName);
       if (entry !== undefined) {
         response.sendFile(getDetailModelPath(modelDirectory, entry.targets[0]));
@@ -17,6 +23,6 @@ export function createModelHostRouter(modelDirectory: string): Router {
       } else {
         response.sendStatus(404);
       }
-    }, next),
-  );
+    }, next);
+  });
 }
