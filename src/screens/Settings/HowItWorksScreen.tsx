@@ -70,7 +70,7 @@ export function HowItWorksScreen() {
         color="accent"
         icon="shield-check-outline"
         message="Your audio stays on this phone"
-        detail="Partwise only goes online to download a detail model. Everything you change is saved as you go."
+        detail="Partwise only goes online to check for and download detail models. Everything you change is saved as you go."
       />
     </ScrollScreen>
   );
