@@ -25,12 +25,13 @@ GUITAR_TASK = Task(
     parts=(
         Part(("lead_guitar",), ("lead_guitar",), 0.55, -2.0, LEAD_GUITAR),
         Part(("acoustic_guitar",), ("acoustic_guitar",), 0.55, -3.0, ACOUSTIC_GUITAR),
-        Part((REMAINDER,), ("rhythm_guitar",), 0.55, -2.0, ELECTRIC_GUITAR),
+        Part((REMAINDER,), ("rhythm_guitar",), 0.45, -2.0, ELECTRIC_GUITAR),
         Part((REMAINDER,), ("rhythm_guitar",), 0.1, -4.0, ELECTRIC_GUITAR),
-        Part(("lead_guitar", REMAINDER), ("electric_guitar",), 0.2, -2.0, ELECTRIC_GUITAR),
+        Part(("lead_guitar", REMAINDER), ("electric_guitar",), 0.35, -2.0, ELECTRIC_GUITAR),
     ),
     size=NETWORK_SIZE,
-    aligned_share=0.4,
+    aligned_share=0.5,
+    solo_weight=2.5,
 )
 
 OTHER_TASK = Task(
