@@ -1,6 +1,5 @@
 """Command line: python -m partwise_training.rendering --help"""
 
-import csv
 import tempfile
 from pathlib import Path
 from typing import Annotated
@@ -14,11 +13,10 @@ from partwise_training.opus import write_opus
 from partwise_training.rendering.distributions import choose_item
 from partwise_training.rendering.library import Library, read_mono
 from partwise_training.rendering.song import PLAYERS, render_song
-from partwise_training.separation.prepare import find_stem_files
+from partwise_training.separation.prepare import append_manifest_row, list_labelled_files
 from partwise_training.separation.sampler import RENDERED_SOURCE_PREFIX
 
 INSTRUMENT_LICENSE = "Open sample libraries"
-MANIFEST_COLUMNS = ("path", "seconds", "source", "license")
 
 
 def render_corpus(
@@ -36,7 +34,7 @@ def render_corpus(
     if unknown_labels := sorted(set(labels or ()).difference(PLAYERS)):
         message = f"got {unknown_labels}; expected any of {sorted(PLAYERS)}"
         raise typer.BadParameter(message, param_hint="--label")
-    stem_files = [file for directory in stem_directories for file in find_stem_files(directory)]
+    stem_files = list_labelled_files(stem_directories)
     takes = [file for file in stem_files if file.label == "lead_vocal" and not file.song]
     if not takes:
         raise typer.BadParameter("no solo/lead_vocal/SOURCE/* files", param_hint="STEM_DIRECTORIES")
@@ -63,15 +61,16 @@ def _write_song(
     """Append to the manifest and publish the song by a rename, so no reader sees part of it."""
     (output_directory / song_path).parent.mkdir(parents=True, exist_ok=True)
     with tempfile.TemporaryDirectory(dir=output_directory) as staging_directory:
-        with (output_directory / "manifest.csv").open("a", newline="") as manifest:
-            writer = csv.writer(manifest)
-            if not manifest.tell():
-                writer.writerow(MANIFEST_COLUMNS)
-            for label, stem in stems.items():
-                path = f"{song_path}/{label}.opus"
-                write_opus(Path(staging_directory, path), stem)
-                terms = vocal_license if label.endswith("_vocal") else INSTRUMENT_LICENSE
-                writer.writerow((path, len(stem) / SAMPLE_RATE, RENDERED_SOURCE_PREFIX, terms))
+        for label, stem in stems.items():
+            path = f"{song_path}/{label}.opus"
+            write_opus(Path(staging_directory, path), stem)
+            row = {
+                "path": path,
+                "seconds": len(stem) / SAMPLE_RATE,
+                "source": RENDERED_SOURCE_PREFIX,
+                "license": vocal_license if label.endswith("_vocal") else INSTRUMENT_LICENSE,
+            }
+            append_manifest_row(output_directory, row)
         Path(staging_directory, song_path).rename(output_directory / song_path)
 
 

@@ -1,6 +1,5 @@
 """Compresses stem directories into small ones, for a training machine with a transfer limit."""
 
-import csv
 import random
 import tempfile
 from collections import defaultdict
@@ -9,16 +8,14 @@ from pathlib import Path
 
 from partwise_training.audio import read_audio
 from partwise_training.opus import write_opus
-from partwise_training.separation.prepare import UNLABELLED, StemFile, find_stem_files
+from partwise_training.separation.prepare import StemFile, append_manifest_row, list_labelled_files
 
 
 def _group_songs(directories: Sequence[Path]) -> list[list[StemFile]]:
     """Return each song's stems and each solo, shuffled so that a pack samples every source."""
     files_by_song: dict[str, list[StemFile]] = defaultdict(list)
-    for directory in directories:
-        for file in find_stem_files(directory):
-            if file.label != UNLABELLED:
-                files_by_song[file.song or str(file.path)].append(file)
+    for file in list_labelled_files(directories):
+        files_by_song[file.song or str(file.path)].append(file)
     songs = list(files_by_song.values())
     random.Random(0).shuffle(songs)
     return songs
@@ -31,15 +28,10 @@ def _get_packed_path(file: StemFile, song_index: int) -> str:
 
 
 def _move_into_pack(files: dict[str, StemFile], staging_directory: Path, pack: Path) -> None:
-    pack.mkdir(exist_ok=True)
-    with (pack / "manifest.csv").open("a", encoding="utf-8", newline="") as manifest:
-        writer = csv.writer(manifest)
-        if not manifest.tell():
-            writer.writerow(("path", "source", "license"))
-        for path, file in files.items():
-            (pack / path).parent.mkdir(parents=True, exist_ok=True)
-            (staging_directory / path).rename(pack / path)
-            writer.writerow((path, file.source, file.license))
+    for path, file in files.items():
+        (pack / path).parent.mkdir(parents=True, exist_ok=True)
+        (staging_directory / path).rename(pack / path)
+        append_manifest_row(pack, {"path": path, "source": file.source, "license": file.license})
 
 
 def write_packs(

@@ -3,7 +3,7 @@
 import csv
 import json
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import asdict
 from pathlib import Path
@@ -52,6 +52,15 @@ def _read_manifest(directory: Path) -> dict[Path, dict[str, str]]:
     return rows
 
 
+def append_manifest_row(directory: Path, row: Mapping[str, object]) -> None:
+    """Append to manifest.csv in `directory`. A new file gets the keys of `row` as its header."""
+    with (directory / "manifest.csv").open("a", encoding="utf-8", newline="") as file:
+        writer = csv.DictWriter(file, list(row))
+        if not file.tell():
+            writer.writeheader()
+        writer.writerow(row)
+
+
 def find_stem_files(directory: Path) -> Iterator[StemFile]:
     """Yield the files songs/SONG/LABEL.* and solo/LABEL/SOURCE/* of `directory`."""
     directory = directory.resolve()
@@ -66,6 +75,11 @@ def find_stem_files(directory: Path) -> Iterator[StemFile]:
             raise ValueError(f"{path} has label {label!r}; expected one of {sorted(KNOWN_LABELS)}")
         row = manifest.get(path, {"source": path.parent.name, "license": ""})
         yield StemFile(path, label, song, row["source"], row["license"])
+
+
+def list_labelled_files(directories: Sequence[Path]) -> list[StemFile]:
+    files = (file for directory in directories for file in find_stem_files(directory))
+    return [file for file in files if file.label != UNLABELLED]
 
 
 def _allows_commercial_use(file: StemFile) -> bool:
@@ -83,8 +97,7 @@ def prepare_corpus(
     directories: Sequence[Path], output_directory: Path, exclude_non_commercial: bool = False
 ) -> list[Recording]:
     """Decode every audible stem of `directories` into `output_directory`."""
-    files = [file for directory in directories for file in find_stem_files(directory)]
-    files = [file for file in files if file.label != UNLABELLED]
+    files = list_labelled_files(directories)
     if exclude_non_commercial:
         files = list(filter(_allows_commercial_use, files))
     if not files:

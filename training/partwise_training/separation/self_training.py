@@ -15,7 +15,7 @@ from partwise_training.separation.separator import CHUNK_FRAME_COUNT, Separator
 from partwise_training.separation.transform import HOP_LENGTH
 
 # The teacher often confuses guitar, piano and other, so only their sum is kept.
-# Each limit applies to `measure_overlap`, and rejects about half of the estimates.
+# These limits on `measure_overlap` together reject about half of the estimates.
 MAXIMUM_OVERLAPS = {"vocals": 0.28, "drums": 0.28, "bass": 0.28, HARMONIC_LABEL: 0.63}
 INSTRUMENT_LABELS = {
     label
