@@ -8,15 +8,16 @@ import torch
 import torch.nn.functional as F
 from torch import Tensor, nn
 
-from partwise_training.separation.pitch_network import (
-    AXIS_WIDTH,
+from partwise_training.separation.harmonic_filters import (
     ENVELOPE_WIDTH,
-    SALIENCE_DECAY,
-    SALIENCE_FLOOR,
     STACK_OFFSETS,
-    STACKED_HARMONIC_COUNT,
     STEPS_PER_OCTAVE,
+    build_axis_filters,
     build_filters,
+    build_harmonic_combs,
+    build_salience_weights,
+    compute_dominance,
+    list_pitch_frequencies,
 )
 
 STEPS_PER_SEMITONE = STEPS_PER_OCTAVE // 12
@@ -44,13 +45,9 @@ class PitchFeatures(NamedTuple):
 
 
 def build_combs(harmonic_groups: Sequence[range]) -> Tensor:
-    """Return filters [group, pitch, band] that weight each harmonic by 1 / its number."""
-    fundamentals = LOWEST_PITCH_HZ * 2 ** (torch.arange(PITCH_COUNT)[:, None] / STEPS_PER_OCTAVE)
-    combs = [
-        (build_filters(fundamentals * harmonics, COMB_WIDTH) / harmonics[:, None]).sum(dim=1)
-        for harmonics in map(torch.tensor, harmonic_groups)
-    ]
-    return torch.stack(combs)
+    """Return filters [group, pitch, band] for the note network's candidates."""
+    fundamentals = list_pitch_frequencies(LOWEST_PITCH_HZ, PITCH_COUNT)
+    return build_harmonic_combs(fundamentals, harmonic_groups, COMB_WIDTH)
 
 
 def build_envelope_filters() -> Tensor:
@@ -81,12 +78,10 @@ def _compute_band_cues(features: Tensor) -> Tensor:
 class PitchFeatureExtractor(nn.Module):
     def __init__(self) -> None:
         super().__init__()
-        steps = torch.arange(PITCH_COUNT + STACK_OFFSETS[-1])
-        axis_hz = LOWEST_PITCH_HZ / 2 * 2 ** (steps / STEPS_PER_OCTAVE)
-        self.axis_pooling = _create_pooling(build_filters(axis_hz, AXIS_WIDTH))
+        self.axis_pooling = _create_pooling(build_axis_filters(LOWEST_PITCH_HZ, PITCH_COUNT))
         self.comb_pooling = _create_pooling(build_combs(POOLED_HARMONIC_GROUPS).flatten(0, 1))
         self.envelope_pooling = _create_pooling(build_envelope_filters())
-        weights = SALIENCE_DECAY ** torch.arange(STACKED_HARMONIC_COUNT)
+        weights = build_salience_weights()
         self.salience_weights = nn.Buffer(2 * weights[:, None, None], persistent=False)
 
     def forward(self, features: Tensor) -> PitchFeatures:
@@ -119,6 +114,6 @@ class PitchFeatureExtractor(nn.Module):
         stack = [axis[..., offset : offset + PITCH_COUNT] for offset in STACK_OFFSETS]
         troughs, peaks = torch.cat(stack[0::2], dim=1), torch.cat(stack[1::2], dim=1)
         salience = ((peaks - troughs) * self.salience_weights).mean(dim=1, keepdim=True)
-        dominance = salience.relu() / (salience.amax(dim=3, keepdim=True).relu() + SALIENCE_FLOOR)
+        dominance = compute_dominance(salience)
         levels = [peaks.log() - 1, 2 * (peaks / troughs).log(), 0.5 * salience, 2 * dominance]
         return levels, dominance

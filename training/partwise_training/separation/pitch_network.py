@@ -12,25 +12,24 @@ import torch
 import torch.nn.functional as F
 from torch import Tensor, nn
 
-from partwise_training.audio import SAMPLE_RATE
 from partwise_training.separation.features import BAND_WIDTHS
-from partwise_training.separation.transform import WINDOW_LENGTH
+from partwise_training.separation.harmonic_filters import (
+    ENVELOPE_WIDTH,
+    STACK_OFFSETS,
+    STACKED_HARMONIC_COUNT,
+    build_axis_filters,
+    build_filters,
+    build_harmonic_combs,
+    build_salience_weights,
+    compute_dominance,
+    list_pitch_frequencies,
+)
 
-BIN_HZ = SAMPLE_RATE / WINDOW_LENGTH
-STEPS_PER_OCTAVE = 36
 LOWEST_PITCH_HZ = 78.0
 PITCH_COUNT = 148
-STACKED_HARMONIC_COUNT = 8
-# Offsets on the logarithmic axis of the multiples 0.5, 1, 1.5, ... of a fundamental.
-STACK_OFFSETS = tuple(
-    round(STEPS_PER_OCTAVE * math.log2(index + 1)) for index in range(2 * STACKED_HARMONIC_COUNT)
-)
 HARMONIC_GROUPS = (range(1, 2), range(2, 5), range(5, 25))
-SALIENCE_DECAY = 0.85
-SALIENCE_FLOOR = 0.05
 ATTENTION_SHARPNESS = 8
-# Half-widths of the triangular filters, relative to their frequency.
-AXIS_WIDTH, COMB_WIDTH, ENVELOPE_WIDTH = 0.02, 0.022, 0.3
+COMB_WIDTH = 0.022
 ENVELOPE_POINT_COUNT = 20
 REGISTER_COMPONENT_COUNT = 6
 CONTEXT_FRAME_COUNT = 25
@@ -45,19 +44,6 @@ class PitchNetworkSize:
 
     pitch_channel_count: int
     frame_channel_count: int
-
-
-def _get_band_frequencies() -> tuple[Tensor, Tensor]:
-    """Return each band's center and width in hertz."""
-    widths = BIN_HZ * torch.tensor(BAND_WIDTHS)
-    return widths.cumsum(0) - widths / 2, widths
-
-
-def build_filters(frequencies: Tensor, relative_width: float) -> Tensor:
-    """Return triangular filters [..., band] with a peak of 1 at `frequencies`."""
-    centers, widths = _get_band_frequencies()
-    half_widths = torch.maximum(widths + 0.6 * BIN_HZ, relative_width * centers)
-    return (1 - (centers - frequencies[..., None]).abs() / half_widths).clamp(min=0)
 
 
 def build_register_encoding(pitch_count: int, component_count: int) -> Tensor:
@@ -81,25 +67,18 @@ class PitchNetwork(nn.Module):
 
     def __init__(self, size: PitchNetworkSize, track_count: int) -> None:
         super().__init__()
-        steps = torch.arange(PITCH_COUNT + STACK_OFFSETS[-1])
-        axis_hz = LOWEST_PITCH_HZ / 2 * 2 ** (steps / STEPS_PER_OCTAVE)
-        combs = []
-        for group in HARMONIC_GROUPS:
-            harmonics = torch.tensor(group)
-            partials = build_filters(2 * axis_hz[:PITCH_COUNT, None] * harmonics, COMB_WIDTH)
-            combs.append((partials / harmonics[:, None]).sum(dim=1))
+        fundamentals = list_pitch_frequencies(LOWEST_PITCH_HZ, PITCH_COUNT)
+        combs = build_harmonic_combs(fundamentals, HARMONIC_GROUPS, COMB_WIDTH)
         envelope_filters = build_filters(
             torch.logspace(1.9, 4.1, ENVELOPE_POINT_COUNT), ENVELOPE_WIDTH
         )
         self.axis_filters = self._create_constant(
-            F.normalize(build_filters(axis_hz, AXIS_WIDTH), 1).T
+            F.normalize(build_axis_filters(LOWEST_PITCH_HZ, PITCH_COUNT), 1).T
         )
-        self.combs = self._create_constant(torch.stack(combs, dim=1).flatten(0, 1))
+        self.combs = self._create_constant(combs.transpose(0, 1).flatten(0, 1))
         self.envelope_filters = self._create_constant(F.normalize(envelope_filters, 1).T)
         self.envelope_shapes = self._create_constant(envelope_filters + 1e-3)
-        self.salience_weights = self._create_constant(
-            SALIENCE_DECAY ** torch.arange(STACKED_HARMONIC_COUNT)
-        )
+        self.salience_weights = self._create_constant(build_salience_weights())
 
         width, frame_width = size.pitch_channel_count, size.frame_channel_count
         self.pitch_input = nn.Linear(2 * STACKED_HARMONIC_COUNT + 4, width)
@@ -156,7 +135,7 @@ class PitchNetwork(nn.Module):
         stack = [axis[:, :, offset : offset + PITCH_COUNT] for offset in STACK_OFFSETS]
         troughs, peaks = torch.stack(stack[0::2], dim=3), torch.stack(stack[1::2], dim=3)
         salience = 2 * ((peaks - troughs) * self.salience_weights).mean(dim=3)
-        dominance = salience.relu() / (salience.amax(dim=2, keepdim=True).relu() + SALIENCE_FLOOR)
+        dominance = compute_dominance(salience)
         widths = (loudness * stereo_width) @ self.axis_filters / axis
         first, second = (
             widths[:, :, start : start + PITCH_COUNT] for start in STACK_OFFSETS[1:4:2]

@@ -5,8 +5,8 @@ import torch
 
 from partwise_training.audio import SAMPLE_RATE
 from partwise_training.separation.features import FeatureExtractor
+from partwise_training.separation.harmonic_filters import BIN_HZ, STEPS_PER_OCTAVE
 from partwise_training.separation.pitch_features import LOWEST_PITCH_HZ, PitchFeatureExtractor
-from partwise_training.separation.pitch_network import BIN_HZ, STEPS_PER_OCTAVE
 from partwise_training.separation.transform import HOP_LENGTH, ShortTimeTransform
 
 FREQUENCY = 220

@@ -1,6 +1,6 @@
 from partwise_training.separation.conftest import SMALL_BATCH
 from partwise_training.separation.detail_tasks import VOCALS_TASK
-from partwise_training.separation.pitch_network import BIN_HZ
+from partwise_training.separation.harmonic_filters import BIN_HZ
 from partwise_training.separation.stem_cache import StemCache
 
 
