@@ -97,7 +97,7 @@ def run_packing(
 def run_labelling(
     checkpoint: InputFile,
     directories: InputDirectories,
-    output_directory: Annotated[Path, typer.Option()],
+    output_directory: Annotated[Path, typer.Option(help="Must be new or empty.")],
 ) -> None:
     """Separate solo/mixture/SOURCE/* of each directory into model-labelled stems."""
     label_mixtures(load_separator(checkpoint), directories, output_directory)

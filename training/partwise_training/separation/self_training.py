@@ -1,6 +1,5 @@
 """Self-training: a model's estimates for unlabelled mixes become a stem directory to train on."""
 
-import csv
 from collections.abc import Iterator, Sequence
 from pathlib import Path
 
@@ -9,7 +8,7 @@ from torch import Tensor
 
 from partwise_training.audio import read_audio, write_audio
 from partwise_training.separation.base_task import BASE_TASK, HARMONIC_LABEL, HARMONIC_TRACKS
-from partwise_training.separation.prepare import UNLABELLED, find_stem_files
+from partwise_training.separation.prepare import UNLABELLED, append_manifest_row, find_stem_files
 from partwise_training.separation.sampler import MODEL_LABELLED_SOURCE
 from partwise_training.separation.separator import CHUNK_FRAME_COUNT, Separator
 from partwise_training.separation.transform import HOP_LENGTH
@@ -67,27 +66,32 @@ def _read_whole_chunks(path: Path) -> Iterator[Tensor]:
 
 
 def label_mixtures(teacher: Separator, directories: Sequence[Path], output_directory: Path) -> None:
-    """Write one model-labelled song per 10 s of the unlabelled mixes in `directories`."""
+    """Write one model-labelled song per 10 s of the unlabelled mixes in `directories`.
+
+    `output_directory` must be empty, or a song could hold the stems of two different mixes.
+    """
+    if any(output_directory.glob("*")):
+        raise FileExistsError(f"output_directory {output_directory} is not empty")
     files = [
         file
         for directory in directories
         for file in find_stem_files(directory)
         if file.label == UNLABELLED
     ]
-    rows = []
+    stem_count = 0
     for file_index, file in enumerate(files):
         for chunk_index, mixture in enumerate(_read_whole_chunks(file.path)):
             stems = _estimate_stems(teacher, mixture)
             if HARMONIC_LABEL in stems:
                 stems[get_harmonic_label(file.source)] = stems.pop(HARMONIC_LABEL)
             for label, stem in stems.items():
-                path = Path("songs", f"{file_index}-{chunk_index}", f"{label}.flac")
+                path = f"songs/{file_index}-{chunk_index}/{label}.flac"
                 write_audio(output_directory / path, stem.T.numpy())
-                rows.append((path.as_posix(), MODEL_LABELLED_SOURCE, file.license))
-    if not rows:
+                row = {"path": path, "source": MODEL_LABELLED_SOURCE, "license": file.license}
+                append_manifest_row(output_directory, row)
+            stem_count += len(stems)
+    if not stem_count:
         names = ", ".join(map(str, directories))
         raise ValueError(
             f"No solo/{UNLABELLED}/SOURCE/* file in {names} has 10 s with a confident estimate"
         )
-    with (output_directory / "manifest.csv").open("w", newline="") as manifest:
-        csv.writer(manifest).writerows([("path", "source", "license"), *rows])

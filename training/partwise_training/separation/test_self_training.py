@@ -53,6 +53,13 @@ def test_overlap_measures_how_undecided_a_mask_is(mask, expected):
     assert measure_overlap(torch.tensor(mask) * mixture, mixture) == pytest.approx(expected)
 
 
+def test_output_directory_with_earlier_stems_is_rejected(stems_directory, tmp_path):
+    label_mixtures(create_teacher("drums"), [stems_directory], tmp_path / "labelled")
+
+    with pytest.raises(FileExistsError, match="not empty"):
+        label_mixtures(create_teacher("bass"), [stems_directory], tmp_path / "labelled")
+
+
 def test_directory_without_mixes_is_rejected(separator, tmp_path):
     with pytest.raises(ValueError, match="No solo/mixture"):
         label_mixtures(separator, [tmp_path], tmp_path / "labelled")
