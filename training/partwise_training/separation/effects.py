@@ -58,9 +58,14 @@ def draw_doubling_delays(probability: Tensor, frame_count: int) -> Tensor:
     return delays * torch.arange(2, device=probability.device)[:, None]
 
 
-def apply_drive(audio: Tensor, maximum_db: Tensor) -> Tensor:
+def draw_emphasis(maximum_drive_db: Tensor) -> Tensor:
+    """Return the coefficient of the bass cut before a drive. An amplifier's cut is deeper."""
+    maximum_emphasis = torch.where(maximum_drive_db > 0, 0.95, 0.7)
+    return maximum_emphasis * draw_uniform(maximum_drive_db, 0, 1).sqrt()
+
+
+def apply_drive(audio: Tensor, maximum_db: Tensor, emphasis: Tensor) -> Tensor:
     """Saturate asymmetrically after a bass cut, as an amplifier's input stage does."""
-    emphasis = draw_uniform(audio, 0, 1).sqrt() * torch.where(maximum_db > 0, 0.95, 0.7)
     emphasized = audio - emphasis * audio.roll(1, dims=2)
     drive = convert_db_to_gain(-12 + (maximum_db + 12) * draw_uniform(audio, 0, 1))
     bias = draw_uniform(audio, 0.0, 0.3)

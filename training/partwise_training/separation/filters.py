@@ -25,9 +25,13 @@ def _draw_ripple(like: Tensor, point_count: int, deviation_db: Tensor | float) -
     return curve
 
 
+def _list_grid_octaves(device: torch.device) -> Tensor:
+    return torch.linspace(LOWEST_OCTAVE, HIGHEST_OCTAVE, GRID_POINT_COUNT, device=device)
+
+
 def _draw_cut(like: Tensor, low_hz: float, high_hz: float, order: int) -> Tensor:
     """Return a Butterworth low-pass curve, or a high-pass curve for a negative `order`."""
-    octaves = torch.linspace(LOWEST_OCTAVE, HIGHEST_OCTAVE, GRID_POINT_COUNT, device=like.device)
+    octaves = _list_grid_octaves(like.device)
     cutoff = draw_uniform(like, math.log2(low_hz), math.log2(high_hz))
     return -10 / math.log(10) * F.softplus(2 * order * math.log(2) * (octaves - cutoff))
 
@@ -42,6 +46,12 @@ def draw_equalizer_curve(like: Tensor) -> Tensor:
 
 def draw_cabinet_curve(like: Tensor) -> Tensor:
     return _draw_cut(like, 3_000, 6_500, 4) + _draw_ripple(like, 120, 2.5)
+
+
+def compute_deemphasis_curve(emphasis: Tensor) -> Tensor:
+    """Return the inverse of the bass cut x[n] - `emphasis` * x[n - 1]."""
+    angles = math.tau / SAMPLE_RATE * _list_grid_octaves(emphasis.device).exp2()
+    return -10 * (1 + emphasis * (emphasis - 2 * angles.cos())).log10()
 
 
 def draw_codec_curve(like: Tensor) -> Tensor:

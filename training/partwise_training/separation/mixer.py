@@ -84,16 +84,20 @@ def plan_batch(sampler: CropSampler, task: Task, batch_size: int) -> tuple[Tenso
 
 
 def _render_sources(samples: Tensor, table: CropTable, frame_count: int) -> tuple[Tensor, ...]:
-    """Return driven and compressed crops, their target RMS, and which of them need a cabinet."""
+    """Return driven and compressed crops, their target RMS, and the curve to follow the drive."""
     frames = torch.arange(frame_count, device=samples.device)
     delays = effects.draw_doubling_delays(table.doubling_probability, frame_count)
     positions = table.step * (frames + delays)
     audio = effects.read_crops(samples, table.offset, table.frame_count, table.start, positions)
     target_rms = table.gain * measure_rms(audio)
     is_driven = draw_flags(audio, table.drive_probability)
-    audio = torch.where(is_driven, effects.apply_drive(audio, table.maximum_drive_db), audio)
+    emphasis = effects.draw_emphasis(table.maximum_drive_db)
+    driven_audio = effects.apply_drive(audio, table.maximum_drive_db, emphasis)
+    audio = torch.where(is_driven, driven_audio, audio)
     audio = audio * effects.draw_compression_gain(audio, probability=0.5, threshold=0.4)
-    return audio, target_rms, is_driven & (table.maximum_drive_db > 0)
+    cabinet_curve = filters.draw_cabinet_curve(audio) * (table.maximum_drive_db > 0)
+    drive_curve = filters.compute_deemphasis_curve(emphasis) + cabinet_curve
+    return audio, target_rms, drive_curve * is_driven
 
 
 def _apply_filters(audio: Tensor, curve: Tensor, reverb: Tensor, wet_gain: Tensor) -> Tensor:
@@ -119,14 +123,14 @@ def render_tracks(
     columns = rows.T[:, :, None, None]
     table = CropTable(*columns[:5].long(), *columns[5:].float())
     mixture_indices = table.mixture_index.flatten()
-    audio, target_rms, has_cabinet = _render_sources(samples, table, 2 * (reverbs.shape[2] - 1))
+    audio, target_rms, drive_curve = _render_sources(samples, table, 2 * (reverbs.shape[2] - 1))
 
     mixtures = audio[:batch_size]
     is_rehearsal = draw_flags(mixtures, REHEARSAL_PROBABILITY)
     is_mono = is_rehearsal | draw_flags(mixtures, MONO_PROBABILITY)
     mixture_curve = filters.draw_codec_curve(mixtures)
     mixture_curve = mixture_curve + filters.draw_phone_microphone_curve(mixtures) * is_rehearsal
-    curve = filters.draw_equalizer_curve(audio) + filters.draw_cabinet_curve(audio) * has_cabinet
+    curve = filters.draw_equalizer_curve(audio) + drive_curve
     wet_gain = torch.where(
         is_rehearsal[mixture_indices],
         draw_uniform(audio, 0.3, 1.0),
