@@ -1,6 +1,7 @@
-"""Exponential moving average of a model's weights."""
+"""Averages of weights: over the steps of a run, and over separate models."""
 
 import copy
+from collections.abc import Sequence
 from typing import Generic, TypeVar
 
 import torch
@@ -11,6 +12,14 @@ Model = TypeVar("Model", bound=nn.Module)
 
 def _list_float_tensors(model: nn.Module) -> list[Tensor]:
     return [tensor for tensor in model.state_dict().values() if tensor.is_floating_point()]
+
+
+def average_models(models: Sequence[Model]) -> Model:
+    """Return a model with the mean weights of `models`, which must descend from one checkpoint."""
+    average = copy.deepcopy(models[0])
+    for target, *sources in zip(*map(_list_float_tensors, (average, *models)), strict=True):
+        target.copy_(torch.stack(sources).mean(dim=0))
+    return average
 
 
 class WeightAverage(Generic[Model]):

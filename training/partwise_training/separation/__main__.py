@@ -11,6 +11,7 @@ from typing import Annotated
 import torch
 import typer
 
+from partwise_training.averaging import average_models
 from partwise_training.distributed import join_process_group
 from partwise_training.separation.backends import Backend, separate_with_app, separate_with_pytorch
 from partwise_training.separation.base_task import BASE_TASK
@@ -35,6 +36,7 @@ from partwise_training.separation.separator import (
     DetailSeparator,
     create_separator,
     load_separator,
+    save_separator,
 )
 from partwise_training.separation.task import Task
 from partwise_training.separation.train import Model
@@ -44,6 +46,7 @@ DETAIL_HOP_COUNT = 48
 RESUME_LEARNING_RATE = 0.001
 
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
+InputFiles = Annotated[list[Path], typer.Argument(exists=True, dir_okay=False)]
 InputDirectory = Annotated[Path, typer.Argument(exists=True, file_okay=False)]
 InputDirectories = Annotated[list[Path], typer.Argument(exists=True, file_okay=False)]
 OptionalFile = Annotated[Path | None, typer.Option(exists=True, dir_okay=False)]
@@ -154,6 +157,17 @@ def run_detail_training(
     corpus = load_corpus(corpus_directory, select_device())
     trainer = DetailTrainer(separator, task, corpus, options, base)
     trainer.train(60 * minutes, learning_rate, output_checkpoint)
+
+
+@app.command("average")
+def run_averaging(
+    checkpoints: InputFiles, output_checkpoint: Annotated[Path, typer.Option()]
+) -> None:
+    """Write the mean weights of checkpoints that descend from one checkpoint."""
+    separators = list(map(load_separator, checkpoints))
+    if len({(each.tracks, each.size) for each in separators}) > 1:
+        raise typer.BadParameter("checkpoints differ in their tracks or network size")
+    save_separator(output_checkpoint, average_models(separators))
 
 
 @app.command("export")
