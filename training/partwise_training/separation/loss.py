@@ -8,9 +8,11 @@ from partwise_training.separation.masks import StereoMasks
 from partwise_training.separation.separator import BaseSeparator, Separator
 
 MAGNITUDE_LOSS_WEIGHT = 2.0
+CROSS_ENTROPY_WEIGHT = 0.6
 # Powers relative to the mixture's. Errors below these floors give little gradient.
 RMS_POWER_FLOOR = 1e-4
 MAGNITUDE_POWER_FLOOR = 1e-6
+SHARE_FLOOR = 1e-4
 
 
 def measure_correlations(separator: Separator, mixture: Tensor, targets: Tensor) -> list[Tensor]:
@@ -86,6 +88,20 @@ def reduce_error_power(
     return (rms + MAGNITUDE_LOSS_WEIGHT * magnitude).sum(dim=1).mean()
 
 
+def compute_cross_entropy(masks: StereoMasks, target_power: Tensor, band_shares: Tensor) -> Tensor:
+    """Return the cross-entropy of the mid masks against each track's share of `target_power`.
+
+    The error terms lose their gradient where the softmax saturates on the wrong track. This term
+    keeps it. Each band and frame of [batch, track, band, frame] is weighted by its magnitude.
+    """
+    total_power = target_power.sum(dim=1, keepdim=True) + 1e-9
+    weights = total_power.sqrt()
+    weights = weights / (weights.mean(dim=3) @ band_shares)[:, :, None, None]
+    shares = masks.direct.mean(dim=3) + masks.cross.squeeze(3)
+    entropy = -target_power / total_power * (shares + SHARE_FLOOR).log()
+    return ((weights * entropy).mean(dim=3) @ band_shares).sum(dim=1).mean()
+
+
 def compute_loss(separator: BaseSeparator, targets: Tensor, routing: Tensor) -> Tensor:
     """`routing` [batch, target, track] sums the estimates that share a target."""
     mixture = targets.sum(dim=1)
@@ -95,4 +111,7 @@ def compute_loss(separator: BaseSeparator, targets: Tensor, routing: Tensor) -> 
     low_power = compute_low_band_error_power(masks, corrections, target_bins)
     high_power = compute_error_power(separator, masks, mixture, targets)[:, :, LOW_BIN_COUNT:]
     power = torch.cat([low_power, high_power], dim=2)
-    return reduce_error_power(power, separator.features.band_shares)
+    band_shares = separator.features.band_shares
+    target_power = separator.features.pool_rows(targets.square().sum(dim=(2, 4)))
+    cross_entropy = compute_cross_entropy(masks, target_power, band_shares)
+    return reduce_error_power(power, band_shares) + CROSS_ENTROPY_WEIGHT * cross_entropy
