@@ -165,8 +165,9 @@ def run_averaging(
 ) -> None:
     """Write the mean weights of checkpoints that descend from one checkpoint."""
     separators = list(map(load_separator, checkpoints))
-    if len({(each.tracks, each.size) for each in separators}) > 1:
-        raise typer.BadParameter("checkpoints differ in their tracks or network size")
+    architectures = {(each.tracks, each.size) for each in separators}
+    if len(architectures) > 1:
+        raise typer.BadParameter(f"checkpoints differ in their tracks or size: {architectures}")
     save_separator(output_checkpoint, average_models(separators))
 
 
