@@ -12,7 +12,9 @@ CROSS_ENTROPY_WEIGHT = 0.6
 # Powers relative to the mixture's. Errors below these floors give little gradient.
 RMS_POWER_FLOOR = 1e-4
 MAGNITUDE_POWER_FLOOR = 1e-6
+# These keep the cross-entropy finite for a zero mask and for silence.
 SHARE_FLOOR = 1e-4
+TOTAL_POWER_FLOOR = 1e-9
 
 
 def measure_correlations(separator: Separator, mixture: Tensor, targets: Tensor) -> list[Tensor]:
@@ -32,19 +34,18 @@ def measure_correlations(separator: Separator, mixture: Tensor, targets: Tensor)
 
 
 def compute_error_power(
-    separator: Separator, masks: StereoMasks, mixture: Tensor, targets: Tensor
+    separator: Separator, masks: StereoMasks, mixture: Tensor, correlations: list[Tensor]
 ) -> Tensor:
     """Return |masked mixture - target|^2 as [batch, track, band, frame], summed over channels.
 
     Masks are constant within a band, so the square is expanded and only band averages carry
     gradients. That is many times cheaper than differentiating the masked spectra.
+    `correlations` comes from `measure_correlations` on `mixture` and the targets.
     """
     left_power, right_power, cross_power, power = measure_correlations(
         separator, mixture, mixture.unsqueeze(1)
     )
-    left_match, right_match, cross_match, target_power = measure_correlations(
-        separator, mixture, targets
-    )
+    left_match, right_match, cross_match, target_power = correlations
     left, right = masks.direct.unbind(3)
     cross = masks.cross.squeeze(3)
     return (
@@ -94,7 +95,7 @@ def compute_cross_entropy(masks: StereoMasks, target_power: Tensor, band_shares:
     The error terms lose their gradient where the softmax saturates on the wrong track. This term
     keeps it. Each band and frame of [batch, track, band, frame] is weighted by its magnitude.
     """
-    total_power = target_power.sum(dim=1, keepdim=True) + 1e-9
+    total_power = target_power.sum(dim=1, keepdim=True) + TOTAL_POWER_FLOOR
     weights = total_power.sqrt()
     weights = weights / (weights.mean(dim=3) @ band_shares)[:, :, None, None]
     shares = masks.direct.mean(dim=3) + masks.cross.squeeze(3)
@@ -109,9 +110,10 @@ def compute_loss(separator: BaseSeparator, targets: Tensor, routing: Tensor) -> 
     masks, corrections = route_masks(routing, masks), route_tracks(routing, corrections)
     target_bins = separator.low_band_filter.select_bins(targets)
     low_power = compute_low_band_error_power(masks, corrections, target_bins)
-    high_power = compute_error_power(separator, masks, mixture, targets)[:, :, LOW_BIN_COUNT:]
+    correlations = measure_correlations(separator, mixture, targets)
+    high_power = compute_error_power(separator, masks, mixture, correlations)[:, :, LOW_BIN_COUNT:]
     power = torch.cat([low_power, high_power], dim=2)
     band_shares = separator.features.band_shares
-    target_power = separator.features.pool_rows(targets.square().sum(dim=(2, 4)))
+    *_, target_power = correlations
     cross_entropy = compute_cross_entropy(masks, target_power, band_shares)
     return reduce_error_power(power, band_shares) + CROSS_ENTROPY_WEIGHT * cross_entropy

@@ -49,7 +49,8 @@ class LowBandTrainer(Trainer[BaseSeparator]):
         features, stereo_width = separator.features(mixture)
         logits = separator.network.compute_full_band_logits(features)
         masks = loss.route_masks(routing, convert_logits_to_masks(logits, stereo_width))
-        power = loss.compute_error_power(separator, masks, mixture, targets).mean(dim=3)
+        correlations = loss.measure_correlations(separator, mixture, targets)
+        power = loss.compute_error_power(separator, masks, mixture, correlations).mean(dim=3)
         return LowBandExample(
             features[:, :, :LOW_BIN_COUNT].clone(),
             logits[:, :, :LOW_BIN_COUNT].contiguous(),

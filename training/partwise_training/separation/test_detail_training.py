@@ -9,7 +9,7 @@ from partwise_training.separation.detail_training import (
     compute_expected_error,
     transfer_separator,
 )
-from partwise_training.separation.loss import compute_error_power
+from partwise_training.separation.loss import compute_error_power, measure_correlations
 from partwise_training.separation.masks import StereoMasks
 from partwise_training.separation.separator import DetailSeparator, load_separator
 from partwise_training.separation.stem_cache import measure_statistics
@@ -34,7 +34,8 @@ def test_expected_error_matches_the_error_of_the_masked_spectra(detail):
     spectra = detail.transform.compute_spectrum(torch.randn(2, 1, 15 * HOP_LENGTH) * channel_gains)
     mixture = spectra.sum(dim=0, keepdim=True)
     masks = detail.predict_masks(*detail.features(mixture))
-    expected = compute_error_power(detail, masks, mixture, spectra[None])
+    correlations = measure_correlations(detail, mixture, spectra[None])
+    expected = compute_error_power(detail, masks, mixture, correlations)
 
     errors = compute_expected_error(masks, measure_statistics(detail, spectra)[None])
 

@@ -17,7 +17,8 @@ def test_error_power_equals_that_of_the_masked_spectra(separator):
     masks, _ = separator.estimate_filters(mixture)
     error = separator.apply_mask(mixture, masks, track_index=1) - targets[:, 1]
 
-    power = loss.compute_error_power(separator, masks, mixture, targets)
+    correlations = loss.measure_correlations(separator, mixture, targets)
+    power = loss.compute_error_power(separator, masks, mixture, correlations)
 
     expected = separator.features.pool_rows(error.square().sum(dim=(1, 3)))
     torch.testing.assert_close(power[:, 1], expected, atol=1e-3, rtol=1e-3)
